@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+import { expenseRow } from '../model/expense';
+import { matchRow } from '../model/match';
+import { membershipRow } from '../model/membership';
+import { teamRow } from '../model/team';
+import { applyPatch, emptyTeamState, type TeamState } from '../model/teamState';
+import { packedAttendance, unpackAttendance } from './packedAttendance';
+
+export const POLL_WAIT_SECONDS = 5;
+
+/** Turnout's own response headers. */
+export const HEADERS = {
+  /** The server's clock in milliseconds. On every reply, so it also tells ours from a Wi-Fi portal's. */
+  time: 'turnout-time',
+  /** The team's revision once a write was stored. */
+  revision: 'turnout-revision',
+  /** The fields of a write that lost to a later one. */
+  overtaken: 'turnout-overtaken',
+} as const;
+
+export const teamChanges = z.object({
+  revision: z.int(),
+  epoch: z.string(),
+  full: z.boolean().describe('This is everything, and replaces what the caller holds'),
+  team: teamRow.optional(),
+  memberships: z.array(membershipRow),
+  matches: z.array(matchRow),
+  expenses: z.array(expenseRow),
+  attendance: packedAttendance,
+  deleted: z.array(z.string()),
+});
+export type TeamChanges = z.infer<typeof teamChanges>;
+
+/** A copy of a team as the server had it at `revision`. */
+export type Replica = { revision: number; epoch: string; state: TeamState };
+
+export function applyChanges(
+  replica: Replica | undefined,
+  changes: TeamChanges,
+): Replica | undefined {
+  const { revision, epoch, full, team } = changes;
+  const base = full && team ? emptyTeamState(team) : replica?.state;
+  return (
+    base && {
+      revision,
+      epoch,
+      state: applyPatch(base, { ...changes, attendance: unpackAttendance(changes.attendance) }),
+    }
+  );
+}

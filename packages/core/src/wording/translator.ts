@@ -1,0 +1,34 @@
+import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
+
+import type { Language } from './languages';
+import { en } from './locales/en';
+
+type SharedWording = typeof en;
+
+declare module 'i18next' {
+  interface ResourceNamespaceMap extends SharedWording {}
+}
+
+export type Catalogue = Partial<Record<Language, ResourceLanguage>>;
+
+const sharedCatalogue: Catalogue = { en };
+
+/** An i18next instance with the wording that app and server share, plus the caller's own. */
+export function createTranslator(own: Catalogue = {}): i18n {
+  const translator = createInstance();
+  const resources = Object.entries(sharedCatalogue).map(([language, shared]) => [
+    language,
+    { ...shared, ...own[language as Language] },
+  ]);
+  void translator.init({
+    resources: Object.fromEntries(resources),
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // Whatever puts text into HTML escapes it there.
+    interpolation: { escapeValue: false },
+  });
+  return translator;
+}
+
+export const sharedTranslator = createTranslator();
