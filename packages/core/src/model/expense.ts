@@ -25,3 +25,7 @@ export const expenseRow = expenseFields.extend({
   shares: z.array(share),
 });
 export type Expense = z.infer<typeof expenseRow>;
+
+export function newestExpenseFirst(a: Expense, b: Expense): number {
+  return a.date + a.id < b.date + b.id ? 1 : -1;
+}

@@ -1,4 +1,4 @@
-import { EXPENSE_CATEGORIES, type Expense } from '../model/expense';
+import { EXPENSE_CATEGORIES, newestExpenseFirst, type Expense } from '../model/expense';
 import { sumAmounts } from '../money/cents';
 import { yearOf } from '../time/zone';
 
@@ -8,7 +8,7 @@ const totalOf = (expenses: Expense[]) => sumAmounts(expenses.map(expense => expe
 export function spendingOf(all: Record<string, Expense>, year: number) {
   const expenses = Object.values(all)
     .filter(expense => yearOf(expense.date) === year)
-    .sort((a, b) => (a.date + a.id < b.date + b.id ? 1 : -1));
+    .sort(newestExpenseFirst);
   const byCategory = EXPENSE_CATEGORIES.flatMap(category => {
     const own = expenses.filter(expense => expense.category === category);
     return own.length > 0 ? { category, total: totalOf(own) } : [];

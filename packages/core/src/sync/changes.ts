@@ -49,3 +49,25 @@ export function applyChanges(
     }
   );
 }
+
+/** A team in the user's list. Its revision tells a phone whether there is anything to fetch. */
+export const listedTeam = teamRow.extend({ revision: z.int(), epoch: z.string() });
+export type ListedTeam = z.infer<typeof listedTeam>;
+
+export const changesQuery = z.object({
+  since: z.coerce.number().int().min(0).default(0),
+  epoch: z.string().optional(),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .overwrite(seconds => Math.min(seconds, POLL_WAIT_SECONDS))
+    .default(0),
+});
+
+/** The caller's revision, or 0 if it comes from before a backup was restored. */
+export function resumeFrom(
+  { since, epoch }: z.output<typeof changesQuery>,
+  server: Pick<Replica, 'revision' | 'epoch'>,
+): number {
+  return (epoch && epoch !== server.epoch) || since > server.revision ? 0 : since;
+}

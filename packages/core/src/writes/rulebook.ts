@@ -10,7 +10,7 @@ import { cancelMatch, reinstateMatch } from './matchStatus';
 import { mergeMembers } from './merge';
 import { recordResult } from './result';
 import { addPlayer, editMember, removeMember } from './roster';
-import type { Actor, Applied, Rule } from './rule';
+import { noReply, type Actor, type Applied, type Rule } from './rule';
 import { editTeam } from './team';
 
 /** Every write to a team's data. The server, the phone's instant view and the fake all run these. */
@@ -58,6 +58,12 @@ export function routeOf(kind: WriteKind) {
     string,
   ];
   return { method, path };
+}
+
+export function successStatusOf(kind: WriteKind): number {
+  const { creates, reply } = ruleOf(kind);
+  if (reply === noReply) return 204;
+  return creates ? 201 : 200;
 }
 
 /** The HTTP request that carries a write. */

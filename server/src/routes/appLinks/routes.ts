@@ -1,0 +1,4 @@
+import type { Dependencies } from '../../dependencies';
+import type { Api } from '../../http/api';
+
+export function appLinkRoutes(_api: Api, _dependencies: Dependencies) {}
