@@ -56,9 +56,11 @@ const STATUS: Record<RefusalCode, number> = {
   server_error: 500,
   try_again: 503,
   store_unavailable: 503,
-  // The last two arise on the phone.
+  // These arise on the phone.
   offline: 503,
   storage_failed: 507,
+  outbox_full: 507,
+  outbox_unreadable: 507,
 };
 
 export const refusalBody = z.object({

@@ -67,11 +67,13 @@ export function successStatusOf(kind: WriteKind): number {
 }
 
 /** The HTTP request that carries a write. */
-export function requestOf(teamId: string, { kind, id, body, updatedAt }: Write) {
+export function requestOf(write: Write & { teamId: string; key: string }) {
+  const { kind, id, body, updatedAt, teamId, key } = write;
   const { method, path } = routeOf(kind);
   return {
     method,
     path: path.replace(':teamId', teamId).replace(':id', id),
+    headers: { 'idempotency-key': key },
     body: { ...body, ...(ruleOf(kind).creates && { id }), updatedAt },
   };
 }

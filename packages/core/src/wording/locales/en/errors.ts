@@ -51,4 +51,6 @@ export const errors = {
     'The store could not be reached. Your purchase is safe, and will be checked again.',
   offline: 'This needs a connection. Try again when you are online.',
   storage_failed: 'This could not be saved on your phone. Free some space, then try again.',
+  outbox_full: 'Too many changes are waiting. Go online to send them, then try again.',
+  outbox_unreadable: 'Changes saved on this phone could not be read, so no new ones can be saved.',
 };
