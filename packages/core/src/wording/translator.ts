@@ -14,7 +14,7 @@ export type Catalogue = Partial<Record<Language, ResourceLanguage>>;
 const sharedCatalogue: Catalogue = { en };
 
 /** An i18next instance with the wording that app and server share, plus the caller's own. */
-export function createTranslator(own: Catalogue = {}): i18n {
+export function createTranslator(own: Catalogue = {}, lng: Language = 'en'): i18n {
   const translator = createInstance();
   const resources = Object.entries(sharedCatalogue).map(([language, shared]) => [
     language,
@@ -22,7 +22,7 @@ export function createTranslator(own: Catalogue = {}): i18n {
   ]);
   void translator.init({
     resources: Object.fromEntries(resources),
-    lng: 'en',
+    lng,
     fallbackLng: 'en',
     initAsync: false,
     // Whatever puts text into HTML escapes it there.

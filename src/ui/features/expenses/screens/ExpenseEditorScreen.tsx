@@ -1,0 +1,5 @@
+import { Screen } from '@ui/shared/components/Screen';
+
+export function ExpenseEditorScreen() {
+  return <Screen kind="pushed" title="ExpenseEditor" />;
+}

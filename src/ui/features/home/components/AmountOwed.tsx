@@ -1,0 +1,3 @@
+export function AmountOwed() {
+  return null;
+}

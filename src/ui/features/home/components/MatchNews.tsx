@@ -1,0 +1,3 @@
+export function MatchNews() {
+  return null;
+}

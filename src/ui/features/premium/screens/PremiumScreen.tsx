@@ -1,0 +1,5 @@
+import { Screen } from '@ui/shared/components/Screen';
+
+export function PremiumScreen() {
+  return <Screen kind="pushed" title="Premium" />;
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type PressableProps } from 'react-native';
+
+import { SPACE } from '../theme/tokens';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> & {
+  title: string;
+  detail?: string;
+  /** The current setting, at the row's end. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** In place of the chevron that a pressable row ends with; null for nothing. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  onPress?(): void;
+};
+
+export function Row({
+  title,
+  detail,
+  value,
+  icon,
+  leading,
+  trailing,
+  isDestructive,
+  onPress,
+  ...access
+}: RowProps) {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} size={24} tone={isDestructive ? 'danger' : 'accent'} /> : leading}
+      <Stack grow>
+        <Stack row wrap justify="space-between" style={styles.heading}>
+          <Text variant="row" tone={isDestructive ? 'danger' : 'text'} style={styles.text}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="meta" tone="secondary" style={styles.text}>
+              {value}
+            </Text>
+          )}
+        </Stack>
+        {!!detail && (
+          <Text variant="meta" tone="secondary">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-right" tone="secondary" />
+      ) : (
+        trailing
+      )}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row} {...access}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.sm,
+  },
+  heading: { columnGap: SPACE.sm },
+  text: { maxWidth: '100%' },
+});

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+
+import { RoundButton } from '../components/RoundButton';
+import { Stack } from '../components/Stack';
+import { themedStyles } from '../theme/theme';
+import { FONTS, TOUCH_SIZE, TYPE } from '../theme/tokens';
+
+type StepperProps = {
+  label: string;
+  value: number;
+  onChange(value: number): void;
+  min?: number;
+  max: number;
+};
+
+/** The number can also be typed. A typed one may be out of range, for the form to say so. */
+export function Stepper({ label, value, onChange, min = 0, max }: StepperProps) {
+  const { t } = useTranslation('common');
+  const styles = useStyles();
+  const [isBlank, setIsBlank] = useState(false);
+
+  function change(next: number | undefined) {
+    setIsBlank(next === undefined);
+    onChange(next ?? min);
+  }
+
+  return (
+    <Stack row>
+      <RoundButton
+        icon="minus"
+        label={t('decrease', { label })}
+        disabled={value <= min}
+        onPress={() => change(value - 1)}
+      />
+      <TextInput
+        aria-label={label}
+        inputMode="numeric"
+        selectTextOnFocus
+        maxLength={3}
+        maxFontSizeMultiplier={1.1}
+        value={isBlank ? '' : String(value)}
+        onChangeText={typed => /^\d*$/.test(typed) && change(typed ? Number(typed) : undefined)}
+        onBlur={() => setIsBlank(false)}
+        style={[styles.number, (value < min || value > max) && styles.wrong]}
+      />
+      <RoundButton
+        icon="plus"
+        label={t('increase', { label })}
+        disabled={value >= max}
+        onPress={() => change(value + 1)}
+      />
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  number: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    padding: 0,
+    fontFamily: FONTS.display,
+    fontSize: TYPE.figure.fontSize,
+    textAlign: 'center',
+    color: palette.text,
+  },
+  wrong: { color: palette.danger },
+}));

@@ -1,0 +1,31 @@
+export const sync = {
+  offline: 'Offline',
+  pending: 'Offline – changes pending',
+  unreadable: {
+    title: 'Saved changes could not be read',
+    message:
+      'Answers or edits made offline may be among them. Turnout keeps trying, and takes no new changes until then.',
+    action: 'Discard them',
+  },
+  notSaved: {
+    editTeam: 'Team settings not saved',
+    addPlayer: 'Player not added',
+    editMember: 'Player not changed',
+    removeMember: 'Player not removed',
+    mergeMembers: 'Players not merged',
+    createMatch: 'Match not scheduled',
+    editMatch: 'Match not changed',
+    cancelMatch: 'Match not cancelled',
+    reinstateMatch: 'Match not reinstated',
+    deleteMatch: 'Match not deleted',
+    answerMatch: 'Answer not saved',
+    moveUp: 'Player not moved up',
+    recordResult: 'Result not saved',
+    addExpense: 'Expense not added',
+    editExpense: 'Expense not changed',
+    markPaid: 'Payment not saved',
+    deleteExpense: 'Expense not deleted',
+  },
+  others_one: '{{count}} more change was not saved.',
+  others_other: '{{count}} more changes were not saved.',
+};

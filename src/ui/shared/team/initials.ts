@@ -1,0 +1,7 @@
+/** "Thursday FC" gives TFC, "River Rovers" RR and "Ana Lima" AL. */
+export function initialsOf(name: string, most: number): string {
+  const words = name.split(/[\s.,"'“”()/&-]+/).filter(Boolean);
+  const isAbbreviation = (word: string) => /^[A-Z]{2}$/.test(word);
+  const letters = words.flatMap(word => [...word].slice(0, isAbbreviation(word) ? 2 : 1));
+  return letters.slice(0, most).join('').toUpperCase();
+}
