@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright's launch options for the machine's own Chromium. */
+export function chromiumOptions() {
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    NAMES.flatMap(name => folders.map(folder => join(folder, name))).find(existsSync);
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return {
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  };
+}

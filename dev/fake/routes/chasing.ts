@@ -1,0 +1,5 @@
+import type { FakeRoutes, World } from '../world';
+
+export function chasingRoutes(_world: World): FakeRoutes {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { Stores } from '@turnout/server/premium/stores';
+
+export const localStores: Stores = {};

@@ -1,0 +1,3 @@
+import { registerApp } from '@ui/app/registerApp';
+
+export { registerApp };

@@ -1,0 +1,114 @@
+import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import getPort from 'get-port';
+import { preview } from 'vite';
+
+import { previewConfig } from '../../dev/previewConfig';
+import type { Switches } from '../../dev/web/switches';
+import { startScratchServer } from './scratchServer';
+
+export { expect };
+
+type PhoneOptions = BrowserContextOptions & {
+  team?: { id: string };
+  switches?: Partial<Switches>;
+  path?: string;
+};
+
+/** Sets the preview's switches. The app sees it as coming back to the foreground. */
+export const setSwitches = (page: Page, switches: Partial<Switches>) =>
+  page.evaluate(entries => {
+    for (const [name, value] of entries) localStorage.setItem(`switch/${name}`, value);
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, Object.entries(switches));
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const openTab = (page: Page, name: string) =>
+  page.getByRole('tab', { name, exact: true }).click();
+
+/** Text on the screen in front. Those behind it stay in the page, hidden from screen readers. */
+export const text = (page: Page, wanted: string | RegExp) =>
+  page.getByText(wanted).and(page.locator(':visible:not([aria-hidden=true] *)'));
+
+/** Reads the text in the share sheet, and closes it. */
+export async function takeSharedText(page: Page) {
+  const sheet = page.getByRole('dialog', { name: 'Share sheet' });
+  const shared = await sheet.locator('pre').textContent();
+  await sheet.getByRole('button', { name: 'Done' }).click();
+  return shared;
+}
+
+/** Stores what a sign-in leaves on a phone, which spares each test the sign-in screen. */
+async function storeSignIn(page: Page, { user, accessToken, refreshToken }, team) {
+  const persisted = state =>
+    JSON.stringify(
+      Object.fromEntries(
+        Object.entries(state).map(([name, value]) => [name, JSON.stringify(value)]),
+      ),
+    );
+  const values = {
+    preferences: persisted({ user }),
+    [`user/${user.id}/memory`]: persisted({ openTeamId: team?.id }),
+  };
+  await page.evaluate(
+    async stored => {
+      localStorage.setItem('keychain', JSON.stringify(stored.tokens));
+      const opening = indexedDB.open('turnout');
+      opening.onupgradeneeded = () => {
+        const store = opening.result.createObjectStore('entries');
+        for (const [key, value] of Object.entries(stored.values)) store.put(value, key);
+      };
+      await new Promise(resolve => (opening.onsuccess = resolve));
+      opening.result.close();
+    },
+    { values, tokens: { userId: user.id, accessToken, refreshToken } },
+  );
+}
+
+export const test = base.extend({
+  /** The real server and the built preview, one pair for each worker. */
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const port = await getPort({ host: '127.0.0.1' });
+      const appUrl = `http://127.0.0.1:${port}`;
+      const server = await startScratchServer({ environment: { PUBLIC_URL: appUrl } });
+      const site = await preview({
+        ...previewConfig({ port, apiUrl: server.url }),
+        logLevel: 'silent',
+      });
+      await provide({ ...server, appUrl });
+      await site.close();
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  /** Opens the app in a browser of its own: signed in as `person` if given, and on `team` if given. */
+  openPhone: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const complaints = [];
+    await provide(
+      async (person, { team, switches = {}, path = '/', ...options }: PhoneOptions = {}) => {
+        const context = await browser.newContext(options);
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on('pageerror', error => complaints.push(error.stack));
+        page.on('console', message => {
+          const isComplaint =
+            ['error', 'warning'].includes(message.type()) &&
+            !message.text().startsWith('Failed to load resource');
+          if (isComplaint) complaints.push(message.text());
+        });
+        await page.goto(`${server.appUrl}/health`);
+        await setSwitches(page, switches);
+        if (person) await storeSignIn(page, person, team);
+        await page.goto(server.appUrl + path);
+        return page;
+      },
+    );
+    await Promise.all(contexts.map(context => context.close()));
+    expect(complaints).toEqual([]);
+  },
+});
