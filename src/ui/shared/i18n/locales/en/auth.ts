@@ -1,1 +1,20 @@
-export const auth = {};
+export const auth = {
+  tagline: 'A full team, every match.',
+  invited: 'Create an account or sign in to join your team.',
+  signIn: 'Sign in',
+  signUp: 'Sign up',
+  createAccount: 'Create account',
+  forgotPassword: 'Forgot password?',
+  mailMeALink: 'Email me a link',
+  name: 'Name',
+  nameHint: 'As your team knows you.',
+  email: 'Email',
+  emailHint: 'Your team never sees it.',
+  password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  agreement: 'By creating an account you accept the terms of use.',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+};
