@@ -4,11 +4,14 @@ import { fromCents } from './cents';
 
 const MAX_CENTS = 9_999_999;
 
-// Spaces and apostrophes group digits in some languages, and a currency sign is often pasted along.
-const DECORATION = /[\s'’€£$¥₺]|^R(?=\$)/g;
-const PLAIN = /^(\d*)(?:[.,](\d{0,2}))?$/;
-const GROUPED_BY_COMMAS = /^(\d{1,3}(?:,\d{3})+)(?:\.(\d{0,2}))?$/;
-const GROUPED_BY_POINTS = /^(\d{1,3}(?:\.\d{3})+)(?:,(\d{0,2}))?$/;
+// A currency sign is often pasted along, and a whole amount is written `86,-` in some countries.
+const DECORATION = /^(?:R\$|[€£$¥₺])\s*|(?:[.,][-–])?\s*[€£$¥₺]?$/g;
+const SPELLINGS = [
+  /^(\d*)(?:[.,](\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d{0,2}))?$/,
+  /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d{0,2}))?$/,
+];
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 type AmountProblem =
@@ -20,7 +23,7 @@ function readAmount(typed: string): string | AmountProblem {
     return { key: 'amountAmbiguous', whole: bare.replace(/\D/, ''), decimal: bare.slice(0, -1) };
   }
   if (/^-[\d.,]+$/.test(bare)) return { key: 'amountRange' };
-  const parts = PLAIN.exec(bare) ?? GROUPED_BY_COMMAS.exec(bare) ?? GROUPED_BY_POINTS.exec(bare);
+  const parts = SPELLINGS.map(spelling => spelling.exec(bare)).find(Boolean);
   if (!parts || !/\d/.test(bare)) return { key: 'amount' };
   const [, whole = '', fraction = ''] = parts;
   const cents = Number(whole.replace(/\D/g, '') + fraction.padEnd(2, '0'));

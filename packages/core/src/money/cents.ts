@@ -10,7 +10,7 @@ export function decimalsOf(currency: string): 0 | 2 {
 }
 
 /** The least that can be paid in a currency, in cents. */
-export function smallestUnitOf(currency: string): number {
+function smallestUnitOf(currency: string): number {
   return 10 ** (2 - decimalsOf(currency));
 }
 
@@ -20,6 +20,11 @@ export function toCents(amount: string): number {
 
 export function fromCents(cents: number): string {
   return (cents / 100).toFixed(2);
+}
+
+/** False for an amount with cents in a currency that has none. */
+export function isPayable(amount: string, currency: string): boolean {
+  return toCents(amount) % smallestUnitOf(currency) === 0;
 }
 
 export function sumAmounts(amounts: string[]): string {

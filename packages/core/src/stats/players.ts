@@ -3,10 +3,15 @@ import type { FinishedMatch } from '../model/match';
 import { byPlayerName } from '../model/membership';
 import type { TeamState } from '../model/teamState';
 
-export type Figure = 'goals' | 'assists' | 'going' | 'awards';
+export type Figure = 'goals' | 'assists' | 'going' | 'played' | 'awards';
 
-/** `going` counts the matches they were confirmed for, `awards` those they were player of. */
+/**
+ * `going` counts the matches they were confirmed for, `played` also those whose result names them,
+ * and `awards` those they were player of.
+ */
 export type PlayerFigures = { membershipId: string; playerName: string } & Record<Figure, number>;
+
+const NO_FIGURES = { goals: 0, assists: 0, going: 0, played: 0, awards: 0 };
 
 /** Every member's figures over the given matches, former members too. */
 export function playerFigures(
@@ -15,13 +20,16 @@ export function playerFigures(
 ): Map<string, PlayerFigures> {
   const players = new Map<string, PlayerFigures>();
   for (const { id, playerName } of Object.values(state.memberships)) {
-    players.set(id, { membershipId: id, playerName, goals: 0, assists: 0, going: 0, awards: 0 });
+    players.set(id, { membershipId: id, playerName, ...NO_FIGURES });
   }
-  const add = (membershipId: string, figure: Figure, amount: number) => {
-    const player = players.get(membershipId);
-    if (player) player[figure] += amount;
-  };
   for (const match of matches) {
+    const present = new Set<PlayerFigures>();
+    const add = (membershipId: string, figure: Figure, amount: number) => {
+      const player = players.get(membershipId);
+      if (!player) return;
+      player[figure] += amount;
+      present.add(player);
+    };
     for (const { membershipId, goals, assists } of match.playerStats) {
       add(membershipId, 'goals', goals);
       add(membershipId, 'assists', assists);
@@ -30,6 +38,7 @@ export function playerFigures(
       if (standingOf(answer) === 'going') add(answer.membershipId, 'going', 1);
     }
     if (match.playerOfMatchId) add(match.playerOfMatchId, 'awards', 1);
+    for (const player of present) player.played += 1;
   }
   return players;
 }

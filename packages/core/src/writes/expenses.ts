@@ -4,7 +4,7 @@ import { expenseFields, expenseRow, type Expense } from '../model/expense';
 import { id as rowId } from '../model/fields';
 import { LIMITS } from '../model/limits';
 import type { TeamState } from '../model/teamState';
-import { fromCents, shareOf, smallestUnitOf, toCents } from '../money/cents';
+import { fromCents, isPayable, shareOf } from '../money/cents';
 import { refuse } from '../refusal';
 import { editFields, isOvertaken, stamped } from './latestWins';
 import { namedMember, requireExpense } from './lookups';
@@ -30,8 +30,7 @@ function checkExpense(
 ) {
   const { currency } = state.team;
   if (matchId && !state.matches[matchId]) refuse('unknown_match');
-  if (amount && toCents(amount) % smallestUnitOf(currency) !== 0)
-    refuse('whole_amounts_only', { currency });
+  if (amount && !isPayable(amount, currency)) refuse('whole_amounts_only', { currency });
 }
 
 function payersNamed(state: TeamState, ids: string[]): string[] {

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { id as rowId, wholeNumber } from '../model/fields';
 import { LIMITS } from '../model/limits';
-import { matchRow, MAX_SCORE, playerStat, type Match } from '../model/match';
-import { byMembershipId } from '../model/teamState';
+import { matchRow, MAX_SCORE, playerStat, type Match, type PlayerStat } from '../model/match';
+import { byMembershipId, type TeamState } from '../model/teamState';
 import { refuse } from '../refusal';
 import { isOvertaken, stamped } from './latestWins';
 import { namedMember, requireMatch } from './lookups';
@@ -11,6 +11,18 @@ import { defineRule } from './rule';
 
 export function goalsAssigned(playerStats: { goals: number }[]): number {
   return playerStats.reduce((sum, { goals }) => sum + goals, 0);
+}
+
+/** Two players who were merged while the result was queued have their rows added together. */
+function rowPerPlayer(state: TeamState, given: PlayerStat[]): PlayerStat[] {
+  if (new Set(given.map(stat => stat.membershipId)).size < given.length) refuse('player_twice');
+  const rows = new Map<string, PlayerStat>();
+  for (const stat of given) {
+    const { id } = namedMember(state, stat.membershipId, 'playerStats');
+    const { goals = 0, assists = 0 } = rows.get(id) ?? {};
+    rows.set(id, { membershipId: id, goals: goals + stat.goals, assists: assists + stat.assists });
+  }
+  return [...rows.values()].sort(byMembershipId);
 }
 
 export const recordResult = defineRule({
@@ -31,14 +43,7 @@ export const recordResult = defineRule({
     const before = requireMatch(state, id);
     if (before.status === 'cancelled') refuse('match_cancelled');
 
-    const playerStats = body.playerStats
-      .map(stat => ({
-        ...stat,
-        membershipId: namedMember(state, stat.membershipId, 'playerStats').id,
-      }))
-      .sort(byMembershipId);
-    if (new Set(playerStats.map(stat => stat.membershipId)).size < playerStats.length)
-      refuse('player_twice');
+    const playerStats = rowPerPlayer(state, body.playerStats);
     const assigned = goalsAssigned(playerStats);
     if (assigned > body.teamScore)
       refuse('goals_exceed_score', { assigned, score: body.teamScore });

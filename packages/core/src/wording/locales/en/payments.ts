@@ -1,1 +1,4 @@
-export const payments = {};
+export const payments = {
+  settled: '{{settled}} of {{payers}} paid',
+  stillToPay: 'Still to pay:',
+};

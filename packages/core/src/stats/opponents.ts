@@ -1,0 +1,26 @@
+import type { FinishedMatch, Match } from '../model/match';
+import type { TeamState } from '../model/teamState';
+import { remembered } from '../remembered';
+import { finishedMatches } from './record';
+
+// Upper case, as it also brings ı and i, and ß and ss, together.
+const plainName = remembered((name: string) =>
+  name
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f\s.'’-]/g, '')
+    .toUpperCase(),
+);
+
+/** The finished matches against one opponent, whatever its case, accents and spacing. Newest first. */
+export function meetingsWith(
+  state: Pick<TeamState, 'team' | 'matches'>,
+  opponent: string,
+): FinishedMatch[] {
+  const wanted = plainName(opponent);
+  return finishedMatches(state).filter(match => plainName(match.opponent) === wanted);
+}
+
+export function searchByOpponent(matches: Match[], typed: string): Match[] {
+  const wanted = plainName(typed);
+  return wanted ? matches.filter(match => plainName(match.opponent).includes(wanted)) : matches;
+}
