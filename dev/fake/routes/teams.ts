@@ -35,6 +35,11 @@ export function teamRoutes({ teams, enter, save, clock, epoch }: World): FakeRou
         inviteCode: newInviteCode(),
         createdBy: user.id,
       });
+      const madeEarlier = teams.get(row.id)?.state.team;
+      if (madeEarlier)
+        return madeEarlier.createdBy === user.id
+          ? { status: 201, body: madeEarlier }
+          : refuse('id_taken');
       const team: FakeTeam = { state: emptyTeamState(row), history: [], polls: new Set() };
       teams.set(row.id, team);
       return { status: 201, body: admit(team, user).team };

@@ -1,0 +1,33 @@
+import { teamFields, type Team } from '@turnout/core/model/team';
+import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { usePictureUpload } from '@ui/shared/forms/usePictureUpload';
+import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
+import { useDevice } from '@ui/shared/hooks/useRuntime';
+import { useSession } from '@ui/shared/hooks/useSession';
+import { useLocale } from '@ui/shared/i18n/useFormats';
+import { useState } from 'react';
+
+import { useEnterTeam } from './useEnterTeam';
+
+const newTeamForm = teamFields.pick({ name: true, sport: true, crestUrl: true });
+
+export function useCreateTeam() {
+  const { api } = useSession();
+  const { timeZone, currency } = useLocale();
+  const enterTeam = useEnterTeam();
+  // One id for every try, so that a lost reply cannot make a second team.
+  const [id] = useState(useDevice().newId);
+
+  const form = useSchemaForm(
+    newTeamForm,
+    { name: '', sport: 'soccer', crestUrl: null },
+    async values => {
+      await api.call<Team>('POST', '/teams', { ...values, id, timeZone, currency });
+      await enterTeam(id);
+    },
+  );
+  useDiscardGuard(form.formState.isDirty);
+  const setCrest = (url: string | null) => form.setValue('crestUrl', url, { shouldDirty: true });
+
+  return { form, upload: usePictureUpload(setCrest), removeCrest: () => setCrest(null) };
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../components/Button';
+import { Card } from '../components/Card';
+import { RoundButton } from '../components/RoundButton';
+import { Stack } from '../components/Stack';
+import type { PictureUpload } from './usePictureUpload';
+
+type PictureFieldProps = {
+  labels: Record<'add' | 'change' | 'remove', string>;
+  hasPicture: boolean;
+  upload: PictureUpload;
+  onRemove(): void;
+  /** The picture, or what stands in for it. */
+  children: ReactNode;
+};
+
+export function PictureField({
+  labels,
+  hasPicture,
+  upload,
+  onRemove,
+  children,
+}: PictureFieldProps) {
+  return (
+    <Card>
+      <Stack align="center">{children}</Stack>
+      <Stack row wrap gap="sm" justify="center">
+        <Button
+          kind="secondary"
+          icon="image-outline"
+          label={hasPicture ? labels.change : labels.add}
+          isBusy={upload.isRunning}
+          onPress={upload.run}
+        />
+        {hasPicture && (
+          <RoundButton icon="trash-can-outline" label={labels.remove} onPress={onRemove} />
+        )}
+      </Stack>
+    </Card>
+  );
+}
