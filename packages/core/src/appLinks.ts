@@ -1,3 +1,6 @@
+/** The app's id on both platforms. */
+export const APP_ID = 'app.turnout';
+
 /** Opens the app where the server's own https address cannot, such as from the server's pages. */
 export const APP_SCHEME_ROOT = 'turnout:/';
 

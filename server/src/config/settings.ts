@@ -31,6 +31,13 @@ const settings = z.object({
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
     .default('info'),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: z.string().optional(),
+  APP_STORE_URL: address(/^https$/, 'https://apps.apple.com/app/id123').optional(),
+  PLAY_STORE_URL: address(
+    /^https$/,
+    'https://play.google.com/store/apps/details?id=app.turnout',
+  ).optional(),
   OPERATOR_NAME: z.string().optional(),
   OPERATOR_EMAIL: z.email('must be a mail address').optional(),
 });

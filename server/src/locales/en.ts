@@ -1,7 +1,8 @@
 import { accountMail } from './en/accountMail';
 import { answerPage } from './en/answerPage';
+import { appLinkPages } from './en/appLinkPages';
 import { calendarFeed } from './en/calendarFeed';
 import { publicPages } from './en/publicPages';
 import { teamMail } from './en/teamMail';
 
-export const en = { accountMail, answerPage, calendarFeed, publicPages, teamMail };
+export const en = { accountMail, answerPage, appLinkPages, calendarFeed, publicPages, teamMail };

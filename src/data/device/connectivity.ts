@@ -1,0 +1,13 @@
+import type { Connectivity } from '@domain/device';
+import NetInfo from '@react-native-community/netinfo';
+
+export function createConnectivity(serverAddress: string): Connectivity {
+  // Left alone, it pings an address of Google's on iOS.
+  NetInfo.configure({
+    reachabilityUrl: `${serverAddress}/health`,
+    reachabilityTest: async response => response.status === 200,
+  });
+  return {
+    onReconnect: listener => NetInfo.addEventListener(state => state.isConnected && listener()),
+  };
+}
