@@ -7,7 +7,7 @@ import type {
 export type TabRoutes = {
   Home: undefined;
   Calendar: { date?: string } | undefined;
-  Stats: { view?: 'performance' | 'expenses' } | undefined;
+  Stats: { view?: 'performance' | 'expenses'; year?: number } | undefined;
   Team: undefined;
   Settings: undefined;
 };
