@@ -9,3 +9,15 @@ export function mapsLink({ venueName, lat, lng, mapUrl }: Venue): string | null 
   if (lat !== null && lng !== null) return `${SEARCH}${lat},${lng}`;
   return mapUrl ?? (venueName ? SEARCH + encodeURIComponent(venueName) : null);
 }
+
+/** A link that opens the venue in the maps app of the given platform. */
+export function mapsAppLink(venue: Venue, platform: string): string | null {
+  const { venueName, lat, lng, mapUrl } = venue;
+  const pair = lat !== null && lng !== null ? `${lat},${lng}` : '';
+  const name = encodeURIComponent(venueName);
+  if (!pair && (mapUrl || !name)) return mapUrl;
+  if (platform === 'ios')
+    return `https://maps.apple.com/?q=${name || pair}${pair && `&ll=${pair}`}`;
+  if (platform === 'android') return `geo:0,0?q=${pair || name}`;
+  return mapsLink(venue);
+}

@@ -17,3 +17,8 @@ export function comingMatches(matches: Match[], now: string): Match[] {
     .filter(match => match.status === 'scheduled' && now < endOf(match))
     .sort(byKickOff);
 }
+
+/** The instants at which a match's phase changes by itself. */
+export function turningPointsOf(match: Match): string[] {
+  return match.status === 'scheduled' ? [match.startsAt, endOf(match)] : [];
+}
