@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { Crest, type Side } from './Crest';
+
+const CREST_SIZE = 58;
 
 /** The children stand between the two sides: a time, a score or "vs". */
 type VersusProps = { team: Side; opponent: string; isOnHero?: boolean; children: ReactNode };
@@ -11,7 +14,7 @@ export function Versus({ team, opponent, isOnHero, children }: VersusProps) {
   const column = (side: Side) => (
     <Stack grow gap="xs">
       <Stack align="center">
-        <Crest side={side} size={58} isOnHero={isOnHero && side === team} />
+        <Crest side={side} size={CREST_SIZE} isOnHero={isOnHero && side === team} />
       </Stack>
       <Text variant="button" tone={isOnHero ? 'onHero' : 'text'} centered>
         {side.name}
@@ -21,8 +24,12 @@ export function Versus({ team, opponent, isOnHero, children }: VersusProps) {
   return (
     <Stack row gap="sm" align="flex-start">
       {column(team)}
-      <Stack align="center">{children}</Stack>
+      <Stack align="center" justify="center" style={styles.middle}>
+        {children}
+      </Stack>
       {column({ name: opponent })}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ middle: { minHeight: CREST_SIZE, maxWidth: '45%' } });

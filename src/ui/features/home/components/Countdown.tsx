@@ -1,0 +1,59 @@
+import { Stack } from '@ui/shared/components/Stack';
+import { Text } from '@ui/shared/components/Text';
+import { themedStyles } from '@ui/shared/theme/theme';
+import { RADIUS } from '@ui/shared/theme/tokens';
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCountdown } from '../hooks/useCountdown';
+
+const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
+
+const Digits = memo(({ unit, value }: { unit: (typeof UNITS)[number]; value: number }) => {
+  const { t } = useTranslation('home');
+  return (
+    <Stack row aria-hidden align="baseline" justify="center" style={useStyles().cell}>
+      <Text variant="score" tone="onHero" maxFontSizeMultiplier={1}>
+        {String(value).padStart(2, '0')}
+      </Text>
+      <Text variant="badge" tone="onHeroSoft" maxFontSizeMultiplier={1.2}>
+        {t(`countdown.letter.${unit}`)}
+      </Text>
+    </Stack>
+  );
+});
+
+export function Countdown({ startsAt }: { startsAt: string }) {
+  const { t } = useTranslation('home');
+  const parts = useCountdown(startsAt);
+  const { days, hours, minutes } = parts;
+  // Without the seconds, which a screen reader would never finish reading.
+  const spoken = useMemo(
+    () =>
+      t('countdown.spoken', {
+        days: t('countdown.days', { count: days }),
+        hours: t('countdown.hours', { count: hours }),
+        minutes: t('countdown.minutes', { count: minutes }),
+      }),
+    [t, days, hours, minutes],
+  );
+  return (
+    <Stack row gap="sm" role="timer" aria-label={spoken}>
+      {UNITS.map(unit => (
+        <Digits key={unit} unit={unit} value={parts[unit]} />
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  // Three digits of days take room from the other cells.
+  cell: {
+    flexGrow: 1,
+    minWidth: '20%',
+    gap: 2,
+    paddingVertical: 6,
+    borderRadius: RADIUS.control,
+    backgroundColor: palette.heroInset,
+  },
+}));
