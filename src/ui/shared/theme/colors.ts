@@ -44,3 +44,21 @@ export const READABLE_CONTRAST = 4.5;
 export function readableOn(background: string): string {
   return contrast(background, WHITE) >= READABLE_CONTRAST ? WHITE : BLACK;
 }
+
+function hexOf(channels: number[]): string {
+  const digits = channels.map(channel => Math.round(channel).toString(16).padStart(2, '0'));
+  return `#${digits.join('').toUpperCase()}`;
+}
+
+/** The colour that lies `share` of the way from one to the other. */
+export function blend(from: string, to: string, share: number): string {
+  const target = channelsOf(to);
+  return hexOf(channelsOf(from).map((start, at) => start + ((target[at] ?? 0) - start) * share));
+}
+
+/** The same hue and saturation, with the strongest channel at `value`, from 0 to 1. */
+export function withValue(color: string, value: number): string {
+  // Raised by one, so that black scales to grey.
+  const channels = channelsOf(color).map(channel => channel + 1);
+  return hexOf(channels.map(channel => (channel / Math.max(...channels)) * 255 * value));
+}
