@@ -1,6 +1,5 @@
 import type { Backend } from '@domain/backend';
 import { Refusal } from '@turnout/core/refusal';
-import { HEADERS } from '@turnout/core/sync/changes';
 
 export type Faults = {
   latencyMs?: number;
@@ -18,11 +17,9 @@ export function withFaults(backend: Backend, faults: () => Faults): Backend {
       if (failure === 'portal')
         return { status: 403, headers: {}, body: '<h1>Sign in to this Wi-Fi</h1>' };
       if (failure === 'serverError') {
-        return {
-          status: 503,
-          headers: { [HEADERS.time]: String(Date.now()) },
-          body: new Refusal('try_again').toJSON(),
-        };
+        // Borrows the headers that mark a reply as the server's own.
+        const { headers } = await backend.send({ method: 'GET', path: '/health' });
+        return { status: 503, headers, body: new Refusal('try_again').toJSON() };
       }
       const reply = await backend.send(request);
       if (failure === 'lostReply') throw new Error('The reply was lost.');

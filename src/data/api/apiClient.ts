@@ -24,6 +24,14 @@ export function failureOf(error: unknown): Failure | undefined {
   return error instanceof Refusal ? { ...error.toJSON(), status: error.status } : undefined;
 }
 
+const NOT_NOW = [401, 408, 429];
+
+/** The reason, if the server has said no for good. Anything else is worth sending again later. */
+export function finalRefusalOf(error: unknown): Failure | undefined {
+  const failure = failureOf(error);
+  return failure && failure.status < 500 && !NOT_NOW.includes(failure.status) ? failure : undefined;
+}
+
 /** Both throw on anything but success; `failureOf` tells why. */
 export type ApiClient = {
   send<Body>(request: BackendRequest): Promise<BackendReply<Body>>;

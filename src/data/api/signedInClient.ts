@@ -2,6 +2,7 @@ import type { BackendRequest } from '@domain/backend';
 import type { TokenVault } from '@domain/device';
 import type { TokenPair } from '@turnout/core/model/account';
 import { refuse } from '@turnout/core/refusal';
+import { MINUTE, shift } from '@turnout/core/time/instants';
 
 import { clientOver, failureOf, type ApiClient } from './apiClient';
 
@@ -12,7 +13,7 @@ const isSignedOut = (error: unknown) => failureOf(error)?.code === 'signed_out';
 /** Speaks for one user only: adds their token, and after a 401 refreshes it once and tries again. */
 export function createSignedInClient(
   api: ApiClient,
-  { userId, vault, isOpen, onSignedOut }: SignedIn,
+  { userId, vault, now, isOpen, onSignedOut }: SignedIn,
 ): ApiClient {
   let tokens: TokenPair | undefined;
   let refreshing: Promise<TokenPair> | undefined;
@@ -45,6 +46,7 @@ export function createSignedInClient(
         ...request,
         headers: { ...request.headers, authorization: `Bearer ${accessToken}` },
       });
+    const startedAt = now();
     try {
       const used = await currentTokens();
       return await sendWith(used).catch(async error => {
@@ -52,7 +54,9 @@ export function createSignedInClient(
         return sendWith(await tokensAfter(used));
       });
     } catch (error) {
-      if (isSignedOut(error) && isOpen()) onSignedOut();
+      // In an app that was suspended halfway, even the fresh token may simply have expired.
+      const wasSuspended = now() > shift(startedAt, 5 * MINUTE);
+      if (isSignedOut(error) && isOpen() && !wasSuspended) onSignedOut();
       throw error;
     }
   });

@@ -2,13 +2,12 @@ import { Refusal } from '@turnout/core/refusal';
 import { HEADERS } from '@turnout/core/sync/changes';
 import { requestOf } from '@turnout/core/writes/rulebook';
 
-import { failureOf, type ApiClient } from '../api/apiClient';
+import { finalRefusalOf, type ApiClient } from '../api/apiClient';
 import { isUnsent, outboxChanged, type QueuedWrite, type RefusedWrite } from '../store/outboxState';
 import { createTurns } from '../store/persistence';
 import type { UserStore } from '../store/userStore';
 import type { Outbox } from './outbox';
 
-const NOT_NOW = [401, 408, 429];
 const SLOW_MS = 1500;
 
 function overtakenPart(write: QueuedWrite, fields: string): RefusedWrite {
@@ -37,9 +36,8 @@ export function createSender(api: ApiClient, store: UserStore, outbox: Outbox) {
         overtaken ? overtakenPart(write, overtaken) : undefined,
       );
     } catch (error) {
-      const failure = failureOf(error);
-      if (failure && failure.status < 500 && !NOT_NOW.includes(failure.status))
-        return await outbox.drop(write, failure);
+      const refusal = finalRefusalOf(error);
+      if (refusal) return await outbox.drop(write, refusal);
       setStalled(true);
       throw error;
     } finally {
