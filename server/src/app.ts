@@ -80,6 +80,8 @@ export async function buildApp(dependencies: Dependencies, log: FastifyBaseLogge
   });
   api.addHook('onSend', (_request, reply, payload, done) => {
     reply.header(HEADERS.time, Date.parse(clock()));
+    // A connection kept alive would hold up a server that is stopping.
+    if (!api.server.listening) reply.header('connection', 'close');
     done(null, payload);
   });
   validateWithZod(api);

@@ -6,7 +6,13 @@ import { MINUTE, shift } from '@turnout/core/time/instants';
 
 import { clientOver, failureOf, type ApiClient } from './apiClient';
 
-type SignedIn = { userId: string; vault: TokenVault; isOpen(): boolean; onSignedOut(): void };
+type SignedIn = {
+  userId: string;
+  vault: TokenVault;
+  now(): string;
+  isOpen(): boolean;
+  onSignedOut(): void;
+};
 
 const isSignedOut = (error: unknown) => failureOf(error)?.code === 'signed_out';
 

@@ -34,6 +34,7 @@ export async function openSession(
   const signedIn = createSignedInClient(publicApi, {
     userId,
     vault: device.vault,
+    now: clock.now,
     isOpen: () => isOpen,
     onSignedOut,
   });
