@@ -1,4 +1,51 @@
-import type { Dependencies } from '../../dependencies';
-import type { Api } from '../../http/api';
+import { refuse } from '@turnout/core/refusal';
+import { z } from 'zod';
 
-export function mediaRoutes(_api: Api, _dependencies: Dependencies) {}
+import type { Dependencies } from '../../dependencies';
+import { idParams, type Api } from '../../http/api';
+import { PUBLIC } from '../../http/authentication';
+import { readUpload } from '../../http/readUpload';
+import { encodePicture } from './encodePicture';
+import { deleteStaleUploads, pictureUrl, storeUpload } from './pictures';
+import { trackPictures } from './trackPictures';
+
+const MAX_MEGABYTES = 10;
+const REQUESTS_PER_UPLOAD = 20;
+// Private, so that a deleted photo does not live on in a proxy.
+const CACHE_FOR_GOOD = 'private, max-age=31536000, immutable';
+
+export function mediaRoutes(api: Api, { db, teams, jobs, settings, clock }: Dependencies) {
+  teams.onChange(trackPictures(settings.PUBLIC_URL));
+  jobs.repeat('deleteStaleUploads', '40 3 * * *', () => deleteStaleUploads(db, clock()));
+
+  api.post(
+    '/media',
+    {
+      config: { rateLimit: { max: Math.ceil(settings.REQUESTS_PER_MINUTE / REQUESTS_PER_UPLOAD) } },
+      schema: {
+        description:
+          'Multipart, with a JPEG, PNG or WebP as `file`. It serves as one crest or photo.',
+        response: { 201: z.object({ url: z.string() }) },
+      },
+    },
+    async (request, reply) => {
+      const picture = await encodePicture(await readUpload(request, MAX_MEGABYTES));
+      const id = await storeUpload(db, request.userId, { ...picture, createdAt: clock() });
+      return reply.status(201).send({ url: pictureUrl(settings.PUBLIC_URL, id) });
+    },
+  );
+
+  api.get(
+    '/media/:id',
+    { config: PUBLIC, schema: { params: idParams } },
+    async ({ params }, reply) => {
+      const picture = await db
+        .selectFrom('pictures')
+        .select(['contentType', 'content'])
+        .where('id', '=', params.id)
+        .executeTakeFirst();
+      const { contentType, content } = picture ?? refuse('not_found');
+      return reply.type(contentType).header('cache-control', CACHE_FOR_GOOD).send(content);
+    },
+  );
+}

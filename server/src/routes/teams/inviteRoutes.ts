@@ -32,6 +32,8 @@ export function inviteRoutes(api: Api, { db, pool, teams, clock }: Dependencies)
 
       return teams.transaction(async transaction => {
         const { state, save } = await transaction.open(found.id, { memberships: ALL_ROWS });
+        // It may have been replaced while this waited for the lock.
+        if (state.team.inviteCode !== body.code) refuse('code_not_found');
         const membership = await admit(transaction.db, state, userId, clock());
         if (membership !== state.memberships[membership.id])
           await save({ memberships: [membership] }, membership);
