@@ -13,8 +13,19 @@ import { amendAnswer, fillPlaces, withoutMember } from './waitlist';
 
 type Merge = { from: string; into: string };
 
+/** Merging with a former member's account would take a player off the roster unasked. */
+const wouldUnseat = (account: Membership, other: Membership) =>
+  account.userId !== null && !account.active && other.active;
+
+export function canMerge(a: Membership, b: Membership): boolean {
+  const hasTypedName = a.userId === null || b.userId === null;
+  return a.id !== b.id && hasTypedName && !wouldUnseat(a, b) && !wouldUnseat(b, a);
+}
+
 function mergeProfiles(from: Membership, into: Membership): Membership {
-  const { userId, role, active, removed, joinedAt } = from.userId === null ? into : from;
+  const pair = [into, from];
+  const { userId, role, active, removed, joinedAt } =
+    pair.find(member => member.userId !== null) ?? pair.find(member => member.active) ?? into;
   return {
     ...into,
     userId,
@@ -23,7 +34,7 @@ function mergeProfiles(from: Membership, into: Membership): Membership {
     removed,
     joinedAt,
     shirtNumber: into.shirtNumber ?? from.shirtNumber,
-    position: into.position ?? from.position,
+    position: into.position || from.position,
     photoUrl: into.photoUrl ?? from.photoUrl,
     formerIds: [...into.formerIds, ...from.formerIds, from.id],
   };
@@ -101,6 +112,8 @@ export const mergeMembers = defineRule({
     // Only the history of `id` itself is at hand, so an id that was merged away is not followed.
     if (from.id !== id) refuse('not_found');
     if (from.userId !== null && into.userId !== null) refuse('two_accounts');
+    if (!canMerge(from, into))
+      refuse('unknown_player', { field: into.active ? 'membershipId' : 'intoMembershipId' });
 
     const merge = { from: from.id, into: into.id };
     const member = mergeProfiles(from, into);

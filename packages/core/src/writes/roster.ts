@@ -70,6 +70,15 @@ export const departureNeeds = (id: string): Needs => ({
   attendance: true,
 });
 
+export function isOnlyManager(memberships: TeamState['memberships'], member: Membership): boolean {
+  return managesTeam(member) && Object.values(memberships).filter(managesTeam).length === 1;
+}
+
+/** Someone who left comes back only by their own choice. */
+export function canRestore(member: Membership): boolean {
+  return !member.active && (member.removed || member.userId === null);
+}
+
 function withPresence(
   member: Membership,
   active: boolean | undefined,
@@ -77,7 +86,7 @@ function withPresence(
 ): Membership {
   if (active === false) return { ...member, active, removed: !isSelf, role: 'player' };
   if (!active || member.active) return member;
-  if (member.userId !== null && !member.removed) refuse('member_left');
+  if (!canRestore(member)) refuse('member_left');
   return { ...member, active, removed: false };
 }
 
@@ -97,9 +106,7 @@ export const editMember = defineRule({
     const { row, overtaken } = editFields(before, details, updatedAt);
     const member = withPresence({ ...row, role: newRole ?? row.role }, active, isSelf);
     if (newRole === 'manager' && !managesTeam(member)) refuse('manager_needs_account');
-    const isOnlyManager =
-      managesTeam(before) && Object.values(state.memberships).filter(managesTeam).length === 1;
-    if (isOnlyManager && !managesTeam(member)) refuse('last_manager');
+    if (isOnlyManager(state.memberships, before) && !managesTeam(member)) refuse('last_manager');
 
     const attendance = active === false ? releasePlaces(state, member.id, now) : undefined;
     return { patch: { memberships: [member], attendance }, reply: member, overtaken };

@@ -10,7 +10,6 @@ type PictureFieldProps = {
   labels: Record<'add' | 'change' | 'remove', string>;
   hasPicture: boolean;
   upload: PictureUpload;
-  onRemove(): void;
   /** The picture, or what stands in for it. */
   children: ReactNode;
 };
@@ -19,7 +18,7 @@ export function PictureField({
   labels,
   hasPicture,
   upload,
-  onRemove,
+
   children,
 }: PictureFieldProps) {
   return (
@@ -31,10 +30,10 @@ export function PictureField({
           icon="image-outline"
           label={hasPicture ? labels.change : labels.add}
           isBusy={upload.isRunning}
-          onPress={upload.run}
+          onPress={upload.pick}
         />
         {hasPicture && (
-          <RoundButton icon="trash-can-outline" label={labels.remove} onPress={onRemove} />
+          <RoundButton icon="trash-can-outline" label={labels.remove} onPress={upload.remove} />
         )}
       </Stack>
     </Card>

@@ -3,10 +3,10 @@ import { useDevice } from '../hooks/useRuntime';
 import { useSession } from '../hooks/useSession';
 
 /** Lets the user pick a picture, and uploads it. It stays unused until its address is saved. */
-export function usePictureUpload(onUploaded: (url: string) => void) {
+export function usePictureUpload(setUrl: (url: string | null) => void) {
   const { pickers } = useDevice();
   const { api } = useSession();
-  return useAction(async () => {
+  const { run, isRunning } = useAction(async () => {
     const file = await pickers.pickPicture();
     if (!file) return;
     const { body } = await api.send<{ url: string }>({
@@ -14,8 +14,9 @@ export function usePictureUpload(onUploaded: (url: string) => void) {
       path: '/media',
       form: { file },
     });
-    onUploaded(body.url);
+    setUrl(body.url);
   });
+  return { pick: run, remove: () => setUrl(null), isRunning };
 }
 
 export type PictureUpload = ReturnType<typeof usePictureUpload>;

@@ -1,5 +1,54 @@
 import { Screen } from '@ui/shared/components/Screen';
+import { Bound, BoundText } from '@ui/shared/forms/Bound';
+import { PictureField } from '@ui/shared/forms/PictureField';
+import { SubmitButton } from '@ui/shared/forms/SubmitButton';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { Avatar } from '@ui/shared/team/Avatar';
+import { useTranslation } from 'react-i18next';
 
-export function PlayerEditorScreen() {
-  return <Screen kind="pushed" title="PlayerEditor" />;
+import { PositionField } from '../components/PositionField';
+import { usePlayerEditor } from '../hooks/usePlayerEditor';
+
+export function PlayerEditorScreen({ route }: ScreenProps<'PlayerEditor'>) {
+  const { t } = useTranslation(['roster', 'common']);
+  const membershipId = route.params?.membershipId;
+  const { form, photo, alsoWearing } = usePlayerEditor(membershipId);
+  const player = form.watch();
+  return (
+    <Screen
+      title={t(membershipId ? 'editor.editTitle' : 'editor.addTitle')}
+      footer={
+        <SubmitButton
+          label={t('common:save')}
+          form={{ ...form, isSaving: form.isSaving || photo.isRunning }}
+        />
+      }
+    >
+      <BoundText
+        control={form.control}
+        name="playerName"
+        label={t('editor.name')}
+        autoFocus={!membershipId}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <BoundText
+        control={form.control}
+        name="shirtNumber"
+        label={t('editor.shirtNumber')}
+        hint={alsoWearing && t('editor.numberTaken', { name: alsoWearing.playerName })}
+        inputMode="numeric"
+      />
+      <Bound control={form.control} name="position">
+        {field => <PositionField {...field} />}
+      </Bound>
+      <PictureField
+        labels={t('editor.photo', { returnObjects: true })}
+        hasPicture={Boolean(player.photoUrl)}
+        upload={photo}
+      >
+        <Avatar player={player} size={96} />
+      </PictureField>
+    </Screen>
+  );
 }

@@ -3,15 +3,13 @@ import type { PictureUpload } from '@ui/shared/forms/usePictureUpload';
 import { Crest, type Side } from '@ui/shared/team/Crest';
 import { useTranslation } from 'react-i18next';
 
-type CrestFieldProps = { team: Side; upload: PictureUpload; onRemove(): void };
-
-export function CrestField({ team, ...controls }: CrestFieldProps) {
+export function CrestField({ team, upload }: { team: Side; upload: PictureUpload }) {
   const { t } = useTranslation('teams');
   return (
     <PictureField
       labels={t('crest', { returnObjects: true })}
       hasPicture={Boolean(team.crestUrl)}
-      {...controls}
+      upload={upload}
     >
       <Crest side={team} size={96} />
     </PictureField>

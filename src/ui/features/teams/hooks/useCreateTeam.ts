@@ -1,4 +1,5 @@
 import { teamFields, type Team } from '@turnout/core/model/team';
+import { changedFields } from '@ui/shared/forms/changedFields';
 import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
 import { usePictureUpload } from '@ui/shared/forms/usePictureUpload';
 import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
@@ -12,7 +13,7 @@ import { useEnterTeam } from './useEnterTeam';
 const newTeamForm = teamFields.pick({ name: true, sport: true, crestUrl: true });
 
 export function useCreateTeam() {
-  const { api } = useSession();
+  const { api, sendNow } = useSession();
   const { timeZone, currency } = useLocale();
   const enterTeam = useEnterTeam();
   // One id for every try, so that a lost reply cannot make a second team.
@@ -22,12 +23,14 @@ export function useCreateTeam() {
     newTeamForm,
     { name: '', sport: 'soccer', crestUrl: null },
     async values => {
-      await api.call<Team>('POST', '/teams', { ...values, id, timeZone, currency });
+      const team = await api.call<Team>('POST', '/teams', { ...values, id, timeZone, currency });
+      const sinceFirstTry = changedFields(team, values);
+      if (sinceFirstTry) await sendNow(id, { kind: 'editTeam', id, body: sinceFirstTry });
       await enterTeam(id);
     },
   );
   useDiscardGuard(form.formState.isDirty);
-  const setCrest = (url: string | null) => form.setValue('crestUrl', url, { shouldDirty: true });
+  const crest = usePictureUpload(url => form.setValue('crestUrl', url, { shouldDirty: true }));
 
-  return { form, upload: usePictureUpload(setCrest), removeCrest: () => setCrest(null) };
+  return { form, crest };
 }

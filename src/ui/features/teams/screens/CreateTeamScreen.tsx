@@ -11,14 +11,14 @@ import { useCreateTeam } from '../hooks/useCreateTeam';
 
 export function CreateTeamScreen() {
   const { t } = useTranslation('teams');
-  const { form, upload, removeCrest } = useCreateTeam();
+  const { form, crest } = useCreateTeam();
   return (
     <Screen
       title={t('create.title')}
       footer={
         <SubmitButton
           label={t('create.action')}
-          form={{ ...form, isSaving: form.isSaving || upload.isRunning }}
+          form={{ ...form, isSaving: form.isSaving || crest.isRunning }}
         />
       }
     >
@@ -34,11 +34,7 @@ export function CreateTeamScreen() {
       <Bound control={form.control} name="sport">
         {field => <SportField {...field} />}
       </Bound>
-      <CrestField
-        team={{ ...form.watch(), color: DEFAULT_TEAM_COLOR }}
-        upload={upload}
-        onRemove={removeCrest}
-      />
+      <CrestField team={{ ...form.watch(), color: DEFAULT_TEAM_COLOR }} upload={crest} />
       <Text variant="meta" tone="secondary" centered>
         {t('create.fromPhone')}
       </Text>

@@ -1,0 +1,29 @@
+import type { Membership } from '@turnout/core/model/membership';
+import { Row } from '@ui/shared/components/Row';
+import { usePalette } from '@ui/shared/theme/theme';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useMemberActions, type MemberChange } from '../hooks/useMemberActions';
+
+const LOOKS = {
+  promote: { icon: 'shield-account-outline' },
+  demote: { icon: 'shield-off-outline' },
+  stepDown: { icon: 'shield-off-outline' },
+  remove: { icon: 'account-remove-outline', isDestructive: true },
+  leave: { icon: 'exit-run', isDestructive: true },
+} as const;
+
+export function MemberChangeRow({ member, kind }: { member: Membership; kind: MemberChange }) {
+  const { t } = useTranslation('roster');
+  const { accent } = usePalette();
+  const { change } = useMemberActions(member);
+  return (
+    <Row
+      {...LOOKS[kind]}
+      title={t(`${kind}.label`)}
+      trailing={change.isRunning && <ActivityIndicator aria-hidden color={accent} />}
+      onPress={() => change.run(kind)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { SPORT_TRAITS, type Sport } from '@turnout/core/model/sports';
+import { teamFields } from '@turnout/core/model/team';
+import { changedFields } from '@ui/shared/forms/changedFields';
+import { typedNumber } from '@ui/shared/forms/typedNumber';
+import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { usePictureUpload } from '@ui/shared/forms/usePictureUpload';
+import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
+import { useSession } from '@ui/shared/hooks/useSession';
+import { useTeam } from '@ui/shared/hooks/useTeam';
+import { useNavigator } from '@ui/shared/navigation/routes';
+import { useState } from 'react';
+
+const settingsForm = teamFields.extend({
+  maxPlayers: typedNumber.pipe(teamFields.shape.maxPlayers),
+});
+
+export function useTeamSettings() {
+  const { queue, sendNow } = useSession();
+  const { goBack } = useNavigator();
+  // As it was when the form opened, so that another manager's edit since then is not undone.
+  const [team] = useState(useTeam());
+
+  const form = useSchemaForm(
+    settingsForm,
+    { ...team, maxPlayers: String(team.maxPlayers ?? '') },
+    async values => {
+      const body = changedFields(team, values);
+      const send = body?.crestUrl ? sendNow : queue;
+      if (body) await send(team.id, { kind: 'editTeam', id: team.id, body });
+      markSaved();
+      goBack();
+    },
+  );
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const crest = usePictureUpload(url => form.setValue('crestUrl', url, { shouldDirty: true }));
+
+  /** A minimum that is just the sport's usual one follows the sport. */
+  function changeSport(next: Sport) {
+    const { sport, minPlayers } = form.getValues();
+    if (minPlayers === SPORT_TRAITS[sport].minPlayers)
+      form.setValue('minPlayers', SPORT_TRAITS[next].minPlayers);
+    form.setValue('sport', next, { shouldDirty: true });
+  }
+
+  return { form, crest, changeSport };
+}
