@@ -37,6 +37,7 @@ const STATUS: Record<RefusalCode, number> = {
   file_too_large: 413,
   unpacked_too_large: 413,
   invalid_input: 422,
+  wrong_code: 422,
   unknown_player: 422,
   unknown_match: 422,
   player_twice: 422,

@@ -22,9 +22,9 @@ export async function startRuntime(services: Services) {
 
   /** Removes the user's keys that start with `discarded`. */
   function endSession(discarded: string) {
+    const ended = session;
     return inTurn(async () => {
-      const ended = session;
-      if (!ended) return;
+      if (!ended || ended !== session) return;
       await ended.close();
       session = undefined;
       deviceStore.dispatch(preferencesChanged({ user: null }));

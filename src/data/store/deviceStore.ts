@@ -15,6 +15,8 @@ export type Preferences = {
   clockOffset: number;
   /** The code of an invite link, kept across sign-up. */
   pendingInvite: string | null;
+  /** The address whose password is being reset, in case the mailed link starts the app afresh. */
+  passwordResetFor: string | null;
 };
 
 const defaults: Preferences = {
@@ -23,6 +25,7 @@ const defaults: Preferences = {
   theme: 'system',
   clockOffset: 0,
   pendingInvite: null,
+  passwordResetFor: null,
 };
 
 const preferences = createSlice({

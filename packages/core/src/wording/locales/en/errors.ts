@@ -29,6 +29,7 @@ export const errors = {
   file_too_large: 'The file is over {{megabytes}} MB.',
   unpacked_too_large: 'Once unpacked, the file is over {{megabytes}} MB.',
   invalid_input: '{{details}}',
+  wrong_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
   unknown_player: '{{field}}: this player is not on the team.',
   unknown_match: 'matchId: this match is not on the team’s calendar.',
   player_twice: 'A player is listed twice.',

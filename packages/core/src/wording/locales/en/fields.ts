@@ -11,6 +11,8 @@ export const fields = {
   wholeNumber: 'Enter a whole number',
   oneOf: 'Choose one of: {{values}}',
   email: 'Enter an email address, like name@example.com',
+  mailedCode: 'Enter the 6 digits from the email',
+  mapPin: 'Paste a map link, or coordinates like 51.55, -0.03',
   webAddress: 'Enter a link that starts with https://',
   instant: 'Enter a date and time, like 2027-01-14T20:00:00Z',
   date: 'Enter a date, like 2027-01-14',
