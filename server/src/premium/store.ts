@@ -1,0 +1,45 @@
+import { SECOND } from '@turnout/core/time/instants';
+
+/** The iOS bundle id and the Android package name. */
+export const APP_ID = 'app.turnout';
+
+/** A subscription to Premium, as its store reports it now. */
+export type Purchase = {
+  /** Stays the same across renewals, and serves as a receipt. */
+  purchaseId: string;
+  productId: string;
+  /** The user id that the app gave the store when buying. */
+  buyerId?: string;
+  /** Null when the store grants nothing: expired, refunded, on hold or not yet paid. */
+  paidUntil: string | null;
+  /** The `purchaseId` that this one takes over from. */
+  replaces?: string;
+  /** Present while the store waits to hear that the purchase was delivered. */
+  acknowledge?(): Promise<void>;
+};
+
+export type Store = {
+  /** Null when the receipt names no purchase of Premium. Rejects when the store gives no answer. */
+  find(receipt: string, now: string): Promise<Purchase | null>;
+};
+
+// A check takes up to two requests, and the app waits 20 seconds for it.
+const TIMEOUT = 8 * SECOND;
+
+/** Any reply that is JSON has its `body`. */
+export async function askStore(url: string, request: RequestInit) {
+  const response = await fetch(url, {
+    ...request,
+    redirect: 'error',
+    signal: AbortSignal.timeout(TIMEOUT),
+  });
+  const body: unknown = await response.json().catch(() => undefined);
+  return { ok: response.ok, status: response.status, body };
+}
+
+export type StoreReply = Awaited<ReturnType<typeof askStore>>;
+
+export function bodyOf(storeName: string, { ok, status, body }: StoreReply): unknown {
+  if (!ok) throw new Error(`${storeName} answered ${status}.`);
+  return body;
+}
