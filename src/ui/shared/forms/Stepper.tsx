@@ -13,10 +13,12 @@ type StepperProps = {
   onChange(value: number): void;
   min?: number;
   max: number;
+  /** In the size of a score. */
+  isLarge?: boolean;
 };
 
 /** The number can also be typed. A typed one may be out of range, for the form to say so. */
-export function Stepper({ label, value, onChange, min = 0, max }: StepperProps) {
+export function Stepper({ label, value, onChange, min = 0, max, isLarge }: StepperProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
   const [isBlank, setIsBlank] = useState(false);
@@ -39,11 +41,15 @@ export function Stepper({ label, value, onChange, min = 0, max }: StepperProps) 
         inputMode="numeric"
         selectTextOnFocus
         maxLength={3}
-        maxFontSizeMultiplier={1.1}
+        maxFontSizeMultiplier={isLarge ? 1 : 1.1}
         value={isBlank ? '' : String(value)}
         onChangeText={typed => /^\d*$/.test(typed) && change(typed ? Number(typed) : undefined)}
         onBlur={() => setIsBlank(false)}
-        style={[styles.number, (value < min || value > max) && styles.wrong]}
+        style={[
+          styles.number,
+          isLarge && value < 100 && styles.large,
+          (value < min || value > max) && styles.wrong,
+        ]}
       />
       <RoundButton
         icon="plus"
@@ -65,5 +71,6 @@ const useStyles = themedStyles(palette => ({
     textAlign: 'center',
     color: palette.text,
   },
+  large: { height: TYPE.score.lineHeight, fontSize: TYPE.score.fontSize },
   wrong: { color: palette.danger },
 }));

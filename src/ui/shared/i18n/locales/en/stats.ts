@@ -1,1 +1,25 @@
-export const stats = {};
+export const stats = {
+  performance: 'Performance',
+  year: 'Year',
+  chosenYear: 'Year: {{year}}',
+  export: 'Export reports',
+  wins: 'Wins',
+  draws: 'Draws',
+  losses: 'Losses',
+  perMonth: { goals: 'Goals per month', points: 'Points per month', sets: 'Sets per month' },
+  scored: 'For',
+  conceded: 'Against',
+  forAndAgainst: '{{label}}: {{scored}} for, {{conceded}} against',
+  turnout: 'Turnout',
+  wentTo_one: 'Going to {{going}} of {{count}} match',
+  wentTo_other: 'Going to {{going}} of {{count}} matches',
+  percent: '{{percent}}%',
+  showAll: 'Show all {{total}}',
+  showFewer: 'Show fewer',
+  everyResult: 'Every past match and its score',
+  empty: {
+    title: 'No results in {{year}}',
+    message: 'The record and the scorers appear here once a result is recorded.',
+  },
+  player: { allTime: 'All time', byYear: 'By year', matches: 'Matches' },
+};

@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+type FigureProps = { value: string | number; label: string; spoken?: string };
+
+/** A large number over its label. */
+export function Figure({ value, label, spoken = `${label}: ${value}` }: FigureProps) {
+  return (
+    <View accessible role="group" aria-label={spoken}>
+      <Text variant="score">{value}</Text>
+      <Text variant="meta" tone="secondary">
+        {label}
+      </Text>
+    </View>
+  );
+}

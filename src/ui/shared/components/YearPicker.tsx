@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDialogs } from '../overlays/Dialogs';
+import { themedStyles } from '../theme/theme';
+import { RADIUS, SPACE, TOUCH_SIZE } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type YearPickerProps = { years: number[]; value: number; onChange(year: number): void };
+
+export function YearPicker({ years, value, onChange }: YearPickerProps) {
+  const { t } = useTranslation('stats');
+  const { choose } = useDialogs();
+  const styles = useStyles();
+
+  async function pick() {
+    const picked = await choose({
+      title: t('year'),
+      choices: years.map(year => ({
+        value: year,
+        label: String(year),
+        icon: year === value ? 'radiobox-marked' : 'radiobox-blank',
+      })),
+    });
+    if (picked) onChange(picked);
+  }
+
+  return (
+    <Touchable aria-label={t('chosenYear', { year: value })} onPress={pick} style={styles.pill}>
+      <Text variant="button">{value}</Text>
+      <Icon name="chevron-down" size={20} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  pill: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.md,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+}));
