@@ -32,5 +32,3 @@ export function yearStats(state: Omit<TeamState, 'expenses'>, year: number) {
     turnout: leadersBy('going', players),
   };
 }
-
-export type YearStats = ReturnType<typeof yearStats>;

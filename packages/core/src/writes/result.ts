@@ -9,8 +9,8 @@ import { isOvertaken, stamped } from './latestWins';
 import { namedMember, requireMatch } from './lookups';
 import { defineRule } from './rule';
 
-export function goalsAssigned(playerStats: { goals: number }[]): number {
-  return playerStats.reduce((sum, { goals }) => sum + goals, 0);
+export function goalsAssigned(playerStats: { goals?: number }[]): number {
+  return playerStats.reduce((sum, { goals = 0 }) => sum + goals, 0);
 }
 
 /** Two players who were merged while the result was queued have their rows added together. */

@@ -1,5 +1,41 @@
+import { isFinished, type Match } from '@turnout/core/model/match';
+import { EmptyState } from '@ui/shared/components/EmptyState';
 import { Screen } from '@ui/shared/components/Screen';
+import { Bound } from '@ui/shared/forms/Bound';
+import { useTeamState } from '@ui/shared/hooks/useTeam';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { useTranslation } from 'react-i18next';
 
-export function RecordResultScreen() {
-  return <Screen kind="pushed" title="RecordResult" />;
+import { PlayerOfMatchRow } from '../components/PlayerOfMatchRow';
+import { ResultFooter } from '../components/ResultFooter';
+import { Scoreboard } from '../components/Scoreboard';
+import { ScorerList } from '../components/ScorerList';
+import { useResultForm } from '../hooks/useResultForm';
+
+function ResultEditor({ match }: { match: Match }) {
+  const { t } = useTranslation('results');
+  const { form, sheet } = useResultForm(match);
+  return (
+    <Screen
+      title={t(isFinished(match) ? 'correct' : 'record')}
+      footer={<ResultFooter form={form} />}
+    >
+      <Scoreboard control={form.control} opponent={match.opponent} />
+      <Bound control={form.control} name="playerOfMatchId">
+        {field => <PlayerOfMatchRow players={sheet.players} {...field} />}
+      </Bound>
+      <ScorerList control={form.control} sheet={sheet} />
+    </Screen>
+  );
+}
+
+export function RecordResultScreen({ route }: ScreenProps<'RecordResult'>) {
+  const { t } = useTranslation('results');
+  const match = useTeamState(state => state.matches[route.params.matchId]);
+  if (match) return <ResultEditor match={match} />;
+  return (
+    <Screen title={t('record')}>
+      <EmptyState icon="calendar-remove-outline" title={t('gone')} />
+    </Screen>
+  );
 }

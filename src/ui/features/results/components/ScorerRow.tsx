@@ -1,0 +1,55 @@
+import { MAX_PLAYER_FIGURE } from '@turnout/core/model/match';
+import type { Membership } from '@turnout/core/model/membership';
+import { Row } from '@ui/shared/components/Row';
+import { Stepper } from '@ui/shared/forms/Stepper';
+import { Avatar } from '@ui/shared/team/Avatar';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { ResultForm } from '../hooks/useResultForm';
+
+export type EnteredFigure = 'goals' | 'assists';
+
+type ScorerRowProps = Pick<ResultForm, 'control'> & {
+  player: Membership;
+  index: number;
+  figure: EnteredFigure;
+  playerUnit: 'goals' | 'points';
+  hasAvatar: boolean;
+};
+
+/** Steps one of a player's two figures, and names the other under the player. */
+export function ScorerRow({
+  control,
+  player,
+  index,
+  figure,
+  playerUnit,
+  hasAvatar,
+}: ScorerRowProps) {
+  const { t } = useTranslation(['results', 'terms']);
+  const { value: stat, onChange } = useController({ control, name: `playerStats.${index}` }).field;
+  const units = { goals: playerUnit, assists: 'assists' } as const;
+  const other = figure === 'goals' ? 'assists' : 'goals';
+  const details = [
+    player.shirtNumber !== null && `#${player.shirtNumber}`,
+    !player.active && t('formerPlayer'),
+    stat?.[other] && t(`terms:count.${units[other]}`, { count: stat[other] }),
+  ];
+  return (
+    <Row
+      title={player.playerName}
+      detail={details.filter(Boolean).join(' · ')}
+      leading={hasAvatar && <Avatar player={player} />}
+      trailing={
+        <Stepper
+          key={figure}
+          label={t(`figureOf.${units[figure]}`, { name: player.playerName })}
+          value={stat?.[figure] ?? 0}
+          max={MAX_PLAYER_FIGURE}
+          onChange={value => onChange({ ...stat, [figure]: value })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { Match } from '@turnout/core/model/match';
+import { scoreSheetOf } from '@turnout/core/stats/scoreSheet';
+import { recordResult } from '@turnout/core/writes/result';
+import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
+import { useRuntime } from '@ui/shared/hooks/useRuntime';
+import { useQueue, useTeamState } from '@ui/shared/hooks/useTeam';
+import { useFormats } from '@ui/shared/i18n/useFormats';
+import { useNavigator } from '@ui/shared/navigation/routes';
+import { useDialogs } from '@ui/shared/overlays/Dialogs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+export function useResultForm(match: Match) {
+  const { t } = useTranslation('results');
+  const { confirm } = useDialogs();
+  const { clock } = useRuntime();
+  const navigation = useNavigator();
+  const formats = useFormats();
+  const queue = useQueue();
+  const state = useTeamState(all => all);
+  // Read once, so that no row moves under the thumb when an answer comes in.
+  const [sheet] = useState(() => scoreSheetOf(state, match));
+
+  const form = useSchemaForm(
+    recordResult.body,
+    {
+      teamScore: match.teamScore ?? 0,
+      opponentScore: match.opponentScore ?? 0,
+      playerStats: sheet.playerStats,
+      playerOfMatchId: match.playerOfMatchId,
+    },
+    save,
+  );
+  const markSaved = useDiscardGuard(form.formState.isDirty);
+
+  async function save(result: z.output<typeof recordResult.body>) {
+    const early = t('early', { returnObjects: true, kickOff: formats.kickOff(match.startsAt) });
+    const isEarly = match.status === 'scheduled' && clock.now() < match.startsAt;
+    if (isEarly && !(await confirm(early))) return;
+
+    const playerStats = result.playerStats.filter(stat => stat.goals + stat.assists > 0);
+    await queue({ kind: 'recordResult', id: match.id, body: { ...result, playerStats } });
+    markSaved();
+    navigation.goBack();
+
+    const message = `${state.team.name} ${result.teamScore}–${result.opponentScore} ${match.opponent}`;
+    if (await confirm({ ...t('saved', { returnObjects: true }), message }))
+      navigation.navigate('FlyerStudio', { matchId: match.id, type: 'result' });
+  }
+
+  return { form, sheet };
+}
+
+export type ResultForm = ReturnType<typeof useResultForm>['form'];
