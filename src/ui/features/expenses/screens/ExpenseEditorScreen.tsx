@@ -1,5 +1,16 @@
-import { Screen } from '@ui/shared/components/Screen';
+import { useTeamState } from '@ui/shared/hooks/useTeam';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
 
-export function ExpenseEditorScreen() {
-  return <Screen kind="pushed" title="ExpenseEditor" />;
+import { ExpenseEditor } from '../components/ExpenseEditor';
+import { ExpenseGone } from '../components/ExpenseGone';
+
+export function ExpenseEditorScreen({ route }: ScreenProps<'ExpenseEditor'>) {
+  const { expenseId = '', matchId = '' } = route.params ?? {};
+  const expense = useTeamState(state => state.expenses[expenseId]);
+  const match = useTeamState(state => state.matches[matchId]);
+  return expenseId && !expense ? (
+    <ExpenseGone />
+  ) : (
+    <ExpenseEditor expense={expense} match={match} />
+  );
 }

@@ -1,0 +1,45 @@
+import type { Expense } from '@turnout/core/model/expense';
+import { overpaidOn, owedOn, type Payer } from '@turnout/core/money/shares';
+import { Icon } from '@ui/shared/components/Icon';
+import { Row } from '@ui/shared/components/Row';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { useIsManager, useQueue } from '@ui/shared/hooks/useTeam';
+import { useFormats } from '@ui/shared/i18n/useFormats';
+import { Avatar } from '@ui/shared/team/Avatar';
+import { useTranslation } from 'react-i18next';
+
+export function PayerRow({ expense, member, share }: Payer & { expense: Expense }) {
+  const { t } = useTranslation('expenses');
+  const formats = useFormats();
+  const queue = useQueue();
+  const isManager = useIsManager();
+  const [owed, overpaid] = [owedOn(share), overpaidOn(share)];
+  const toggle = useAction(() =>
+    queue({
+      kind: 'markPaid',
+      id: expense.id,
+      body: { membershipId: member.id, paid: Boolean(owed) },
+    }),
+  );
+
+  function standing() {
+    const money = (amount: string) => formats.money(amount, expense.currency);
+    const paid = money(share.paid);
+    if (overpaid) return t('overpaid', { paid, amount: money(overpaid) });
+    if (!owed) return t('paid', { amount: paid });
+    return t(owed === share.amount ? 'owes' : 'owesRest', { paid, amount: money(owed) });
+  }
+
+  const row = { leading: <Avatar player={member} />, title: member.playerName, detail: standing() };
+  const tick = !owed && <Icon name="check-circle" size={26} tone="accent" />;
+  if (!isManager) return <Row {...row} trailing={tick} />;
+  return (
+    <Row
+      {...row}
+      role="checkbox"
+      aria-checked={!owed}
+      trailing={tick || <Icon name="circle-outline" size={26} tone="outline" />}
+      onPress={toggle.run}
+    />
+  );
+}
