@@ -1,5 +1,13 @@
-import type { Match } from '@turnout/core/model/match';
+import { isFinished, type Match } from '@turnout/core/model/match';
 
-export function ResultDetails(_props: { match: Match }) {
-  return null;
+import { MatchScorers } from './MatchScorers';
+import { RecordAgainst } from './RecordAgainst';
+
+export function ResultDetails({ match }: { match: Match }) {
+  return (
+    <>
+      {isFinished(match) && <MatchScorers match={match} />}
+      <RecordAgainst match={match} />
+    </>
+  );
 }
