@@ -74,11 +74,13 @@ function createNetwork(backend, below) {
   const network = {
     address: backend.address,
     isOrderly: true,
+    underWay: [],
     held: [],
     writes: [],
     revisionsByKey: new Map(),
     async send(request) {
-      const reply = await backend.send(request);
+      network.underWay.push(backend.send(request));
+      const reply = await network.underWay.at(-1);
       const key = request.headers?.['idempotency-key'];
       if (key && reply.status < 300) {
         network.writes.push(request);
@@ -156,6 +158,8 @@ export async function simulate(backend, clock, seed) {
 
   network.isOrderly = false;
   for (let step = 0; step < STEPS; step++) {
+    // A reply can be hours late, but a request is not hours on its way.
+    while (network.underWay.length > 0) await network.underWay.shift();
     clock.advance(below(3 * MINUTE));
     await events[below(events.length)](phones[below(phones.length)]);
     if (below(2) === 0) await settle();

@@ -22,6 +22,7 @@ export function createSignedInClient(
   { userId, vault, now, isOpen, onSignedOut }: SignedIn,
 ): ApiClient {
   let tokens: TokenPair | undefined;
+  let refreshedAt: string | undefined;
   let refreshing: Promise<TokenPair> | undefined;
 
   async function currentTokens(): Promise<TokenPair> {
@@ -32,6 +33,7 @@ export function createSignedInClient(
   }
 
   async function refresh(expired: TokenPair): Promise<TokenPair> {
+    refreshedAt = now();
     const { accessToken, refreshToken } = await api.call<TokenPair>('POST', '/auth/refresh', {
       refreshToken: expired.refreshToken,
     });
@@ -52,7 +54,6 @@ export function createSignedInClient(
         ...request,
         headers: { ...request.headers, authorization: `Bearer ${accessToken}` },
       });
-    const startedAt = now();
     try {
       const used = await currentTokens();
       return await sendWith(used).catch(async error => {
@@ -61,7 +62,7 @@ export function createSignedInClient(
       });
     } catch (error) {
       // In an app that was suspended halfway, even the fresh token may simply have expired.
-      const wasSuspended = now() > shift(startedAt, 5 * MINUTE);
+      const wasSuspended = refreshedAt && now() > shift(refreshedAt, 5 * MINUTE);
       if (isSignedOut(error) && isOpen() && !wasSuspended) onSignedOut();
       throw error;
     }
