@@ -1,8 +1,8 @@
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { useTeam } from '@ui/shared/hooks/useTeam';
-import { PitchLines } from '@ui/shared/team/PitchLines';
-import { themedStyles, usePalette } from '@ui/shared/theme/theme';
+import { Turf } from '@ui/shared/team/Turf';
+import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
 import type { ReactNode } from 'react';
 
@@ -12,7 +12,7 @@ type BannerProps = { picture: ReactNode; name: string; facts: string; children?:
 export function Banner({ picture, name, facts, children }: BannerProps) {
   return (
     <Stack row gap="lg" style={useStyles().banner}>
-      <PitchLines sport={useTeam().sport} color={usePalette().onHero} opacity={0.12} />
+      <Turf sport={useTeam().sport} />
       {picture}
       <Stack grow gap="xs" align="flex-start">
         <Text role="heading" variant="section" tone="onHero">
