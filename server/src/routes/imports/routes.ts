@@ -1,4 +1,33 @@
-import type { Dependencies } from '../../dependencies';
-import type { Api } from '../../http/api';
+import { importPreview } from '@turnout/core/imports/preview';
+import { refuse } from '@turnout/core/refusal';
 
-export function importRoutes(_api: Api, _dependencies: Dependencies) {}
+import type { Dependencies } from '../../dependencies';
+import { teamParams, type Api } from '../../http/api';
+import { previewImport } from '../../importing/previewImport';
+import { requireRole } from '../../teamData/access';
+import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
+import { importForm, readParts } from './form';
+
+export function importRoutes(api: Api, { db, clock }: Dependencies) {
+  api.post(
+    '/teams/:teamId/import-preview',
+    {
+      schema: {
+        description: 'Reads a schedule and says what it would change. Saves nothing.',
+        consumes: ['multipart/form-data'],
+        params: teamParams,
+        body: importForm,
+        response: { 200: importPreview },
+      },
+      async preValidation(request) {
+        const params = teamParams.safeParse(request.params).data ?? refuse('not_found');
+        await requireRole(db, request.userId, params, 'manager');
+        if (request.isMultipart()) Object.assign(request, { body: await readParts(request) });
+      },
+    },
+    async ({ params, body }) => {
+      const { team, matches } = await loadRows(db, params.teamId, { matches: ALL_ROWS });
+      return previewImport(body, { team, calendar: Object.values(matches), now: clock() });
+    },
+  );
+}

@@ -1,0 +1,108 @@
+import type { ColumnRole, SkipReason } from '@turnout/core/imports/preview';
+import { nameKey, shortened } from '@turnout/core/imports/spelling';
+
+import { readDate } from '../cells/date';
+import { readOutcome, type Score } from '../cells/score';
+import { isYes, otherSide, readSide, type Side } from '../cells/side';
+import { readStatus, type Status } from '../cells/status';
+import { isBlank, isBye, isOtherEvent } from '../cells/words';
+import type { Row } from '../files/sheet';
+import { cellOf, headerOf, type Table } from '../table/findTable';
+import { areAlike } from './likeness';
+import type { Matchup } from './matchups';
+import { isTeamName, type ListedTeam } from './ourTeam';
+
+/** A row from our team's point of view. */
+export type OurRow = {
+  row: Row;
+  /** What the manager will know the row by. */
+  text: string;
+  flaw?: SkipReason;
+  opponent: string;
+  side?: Side;
+  venueName: string;
+  importId?: string;
+  status?: Status;
+  score?: { figures: Score; first?: 'ours' | 'theirs' | 'home'; outcome?: 'win' | 'loss' };
+};
+
+const TELLING_ROLES: ColumnRole[] = ['date', 'time', 'home', 'away', 'title', 'team', 'opponent'];
+
+function venueOf(table: Table, row: Row): string {
+  const [venue, pitch] = [cellOf(table, row, 'venue'), cellOf(table, row, 'pitch')];
+  const place = venue.length > 1 && readSide(venue) ? '' : venue;
+  const pitchWord = /^\p{L}\p{Ll}+|^\p{L}+/u.exec(headerOf(table, 'pitch'))?.[0] ?? '';
+  const part = /^\w\d?$/.test(pitch) ? `${pitchWord} ${pitch}`.trim() : pitch;
+  const parts = place.includes(part) ? [place] : [place, part];
+  return shortened(parts.filter(each => !isBlank(each)).join(', '), 160);
+}
+
+function flawOf(opponent: string | undefined, eventType: string): SkipReason | undefined {
+  if (opponent === undefined || isOtherEvent(eventType) || isOtherEvent(opponent))
+    return 'not_a_match';
+  if (isBye(opponent) || isBye(eventType)) return 'bye';
+  return isBlank(opponent) ? 'no_opponent' : undefined;
+}
+
+/** `place` is where our name stands among the two. */
+function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
+  const { row, names, firstSide, ourSide, score } = matchup;
+  const cell = (role: ColumnRole) => cellOf(table, row, role);
+  const opponent = names?.[1 - place]?.trim();
+  const ticked = table.headers.filter((_, index) => isYes(row.cells[index] ?? ''));
+  const named = place === 0 ? 'ours' : 'theirs';
+  // "Us vs Them (A)" is not in the home-first order that a score beside it may be in.
+  const isOrderOpen = 'score' in table.layout && ourSide === 'away' && place === 0;
+  const shown = TELLING_ROLES.concat(opponent ? [] : 'eventType').map(cell);
+  return {
+    row,
+    text: shown.filter(Boolean).join(' · '),
+    flaw: row.flaw ?? flawOf(opponent, cell('eventType')),
+    opponent: shortened(opponent ?? '', 60),
+    side: ourSide ?? (firstSide && place === 1 ? otherSide(firstSide) : firstSide),
+    venueName: venueOf(table, row),
+    importId: isBlank(cell('id')) ? undefined : shortened(cell('id'), 200),
+    status: readStatus(...row.cells, ...ticked),
+    score: score && {
+      figures: score.figures,
+      first: score.first === 'named' ? (isOrderOpen ? undefined : named) : score.first,
+      outcome: readOutcome(cell('score')) ?? readOutcome(cell('outcome')),
+    },
+  };
+}
+
+/** A file with a team and an opponent column may list each match once for either team. */
+function withoutMirrors(table: Table, placed: { matchup: Matchup; place: number }[]) {
+  if (!('team' in table.layout)) return placed;
+  const meeting = ({ matchup: { row, names }, place }: (typeof placed)[number]) =>
+    `${cellOf(table, row, 'date')} ${names?.[1 - place]}`;
+  const own = new Set(placed.filter(({ place }) => place === 0).map(meeting));
+  return placed.filter(each => each.place !== 1 || !own.has(meeting(each)));
+}
+
+/** The rows that are, or may be, about our team. Other teams' rows, headings and notes are left out. */
+export function ourRows(table: Table, matchups: Matchup[], teams: ListedTeam[], us?: ListedTeam) {
+  // A club's second team has a like name too, but as many rows as we have.
+  const misspellings = new Set(
+    teams
+      .filter(({ key, rows }) => us && rows <= us.rows / 2 && areAlike(key, us.key))
+      .map(({ key }) => key),
+  );
+  const placed = matchups.map(matchup => {
+    const keys = matchup.names?.map(nameKey) ?? [];
+    return { matchup, place: keys[0] === '' ? 0 : keys.findIndex(key => key === us?.key) };
+  });
+
+  return withoutMirrors(table, placed).flatMap(({ matchup, place }): OurRow[] => {
+    const { row, names = [] } = matchup;
+    const flawed = (flaw: SkipReason) => [{ ...seenFrom(0, table, matchup), flaw }];
+    if (!names.some(isTeamName)) {
+      const isDated = readDate(cellOf(table, row, 'date')) && row.cells.filter(Boolean).length > 1;
+      return isDated ? [seenFrom(0, table, matchup)] : [];
+    }
+    if (place >= 0) return [seenFrom(place, table, matchup)];
+    if (!us) return flawed('not_a_match');
+    if (row.flaw && row.cells.some(cell => nameKey(cell) === us.key)) return flawed(row.flaw);
+    return names.some(name => misspellings.has(nameKey(name))) ? flawed('similar_name') : [];
+  });
+}

@@ -1,0 +1,43 @@
+import { cutsAt, type Names, type Title } from '../cells/title';
+import { isMatchWord } from '../cells/words';
+
+const ASIDE = / [-–—@] | at |, | (?=\()/g;
+
+/** "Match A - B" opens with a word of no team if every title does. */
+function withoutSharedWord(all: Names[][]): Names[][] {
+  const openings = new Set(all.flat().map(([first]) => /^\S+ /.exec(first)?.[0] ?? ''));
+  const [word = ''] = openings;
+  if (openings.size > 1 || !isMatchWord(word)) return all;
+  return all.map(cuts => cuts.map(([first, second]) => [first.slice(word.length), second]));
+}
+
+/** Some federations write "A-B", and names have hyphens too. One team in most titles bears it out. */
+function cutsAtHyphens(titles: Title[]): Names[][] | undefined {
+  const all = titles.map(({ text }) => cutsAt(text.split(', ')[0] ?? '', /-/g));
+  const recurs = [...countNames(all).values()].some(count => count > Math.max(1, all.length / 2));
+  return recurs ? all : undefined;
+}
+
+function countNames(all: Names[][]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const name of all.flat(2)) counts.set(name, (counts.get(name) ?? 0) + 1);
+  return counts;
+}
+
+/** The two teams of each title. Where one title leaves that open, the names in the others decide. */
+export function namesInTitles(titles: Title[]): (Names | undefined)[] {
+  const given = titles.map(title => title.cuts);
+  const all = withoutSharedWord(given.flat().length > 0 ? given : (cutsAtHyphens(titles) ?? given));
+  const counts = countNames(all);
+  const weight = (names: Names) => names.reduce((sum, name) => sum + (counts.get(name) ?? 0), 0);
+  const chosen = all.map(cuts => cuts.toSorted((a, b) => weight(b) - weight(a))[0]);
+
+  // In "A vs B - Mill Lane" the team is B, if other titles open with B.
+  const firsts = new Set(chosen.map(names => names?.[0]));
+  const withoutEnding = (name: string) =>
+    [name, ...cutsAt(name, ASIDE).map(([start]) => start)].find(each => firsts.has(each)) ?? name;
+  const seconds = new Set(chosen.map(names => names && withoutEnding(names[1])));
+  const withoutOpening = (name: string) =>
+    [name, ...cutsAt(name, ASIDE).map(([, end]) => end)].find(each => seconds.has(each)) ?? name;
+  return chosen.map(names => names && [withoutOpening(names[0]), withoutEnding(names[1])]);
+}

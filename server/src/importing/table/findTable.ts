@@ -1,0 +1,84 @@
+import {
+  COLUMN_ROLES,
+  IMPORT_LIMITS,
+  type ColumnChoices,
+  type ColumnRole,
+} from '@turnout/core/imports/preview';
+
+import { readDate } from '../cells/date';
+import { isBlank } from '../cells/words';
+import { MAX_HEADING_ROWS, refuseTooManyRows, type Row, type Sheet } from '../files/sheet';
+import type { Layout } from './casting';
+import { SAMPLE_SIZE } from './column';
+import { findColumns } from './findColumns';
+import { headerRank } from './headers';
+import { splitLine, withHeadingDates } from './looseRows';
+
+/** A sheet's data rows, and which column holds what. `headers` is empty if there is no choice in that. */
+export type Table = { name: string; headers: string[]; rows: Row[]; layout: Layout };
+
+export const cellOf = ({ layout }: Table, { cells }: Pick<Row, 'cells'>, role: ColumnRole) =>
+  cells[layout[role] ?? cells.length] ?? '';
+
+export const headerOf = (table: Table, role: ColumnRole) =>
+  cellOf(table, { cells: table.headers }, role);
+
+const widthOf = (row: Row) => row.cells.filter(Boolean).length;
+const hasDate = (row: Row) => row.cells.some(cell => readDate(cell)?.strayWords === 0);
+
+function headerScore({ cells }: Row): number {
+  const named = COLUMN_ROLES.filter(role => cells.some(cell => headerRank(cell, role) >= 0));
+  return named.includes('date') ? named.length : 0;
+}
+
+/** The row that names most columns or, in an unknown language, the words just above the first date. */
+function findHeader(rows: Row[]): Row | undefined {
+  const opening = rows.slice(0, MAX_HEADING_ROWS);
+  const candidates = opening.filter(row => widthOf(row) > 1 && !hasDate(row));
+  const scores = candidates.map(headerScore);
+  if (scores.some(Boolean)) return candidates[scores.indexOf(Math.max(...scores))];
+
+  const firstData = opening.findIndex(row => widthOf(row) > 2 && hasDate(row));
+  const above = candidates.find(row => row === opening[firstData - 1] && widthOf(row) > 2);
+  return above?.cells.some(cell => /^\d/.test(cell) || (/\w/.test(cell) && isBlank(cell)))
+    ? undefined
+    : above;
+}
+
+/** A stray delimiter moves every cell after it under the wrong header. */
+function markingOverflow(rows: Row[], header: Row): Row[] {
+  const overflows = (row: Row) => row.cells.slice(header.cells.length).some(Boolean);
+  if (rows.filter(overflows).length > rows.length / 2) return rows;
+  return rows.map(row => (overflows(row) ? { ...row, flaw: 'extra_cells' } : row));
+}
+
+function dataUnder(header: Row | undefined, rows: Row[]): Row[] {
+  if (!header) return withHeadingDates(rows);
+  const repeated = header.cells.join();
+  // The heading of the first day may stand above the header.
+  return withHeadingDates(
+    markingOverflow(rows, header).filter(row => row.cells.join() !== repeated),
+  ).filter(row => row.number > header.number);
+}
+
+function tableOf({ name, rows: all }: Sheet, choices: ColumnChoices): Table | undefined {
+  const header = findHeader(all);
+  const rows = dataUnder(header, all);
+  if (rows.length > IMPORT_LIMITS.rows) refuseTooManyRows();
+  const width = Math.max(0, ...rows.map(row => row.cells.findLastIndex(Boolean) + 1));
+  const headers = Array.from({ length: width }, (_, index) => header?.cells[index] ?? '');
+  const layout = findColumns(headers, rows, choices);
+  return 'date' in layout || 'date' in choices ? { name, headers, rows, layout } : undefined;
+}
+
+/** The sheet's table, if it has dates. `choices` are the manager's corrections. */
+export function findTable(sheet: Sheet, choices: ColumnChoices): Table | undefined {
+  const { name, rows, roles } = sheet;
+  if (roles) {
+    const layout = Object.fromEntries(roles.map((role, index) => [role, index]));
+    return { name, rows, headers: [], layout };
+  }
+  const opening = rows.slice(0, SAMPLE_SIZE);
+  const hasCells = opening.some(hasDate) && opening.some(row => widthOf(row) > 1);
+  return tableOf(hasCells ? sheet : { name, rows: rows.map(splitLine) }, choices);
+}

@@ -1,0 +1,59 @@
+import { readWeekdays } from '../cells/calendarNames';
+import { readClock } from '../cells/clock';
+import { readDate } from '../cells/date';
+import { readScore } from '../cells/score';
+import type { Row } from '../files/sheet';
+import { SAMPLE_SIZE } from './column';
+
+const MAX_DATE_WORDS = 9;
+const TIME_IN_LINE =
+  /(?:\bat |@ ?)?\b(\d\d?(?:[:.]\d\d)? ?[ap]m|\d\d?[:h]\d[05](?: uhr)?|\d\d?h)\b/i;
+
+const trimMarks = (text: string) => text.replace(/^[ ,:|–—-]+|[ ,:|–—-]+$/g, '');
+
+/** Cuts a line as people type it, "Sat 14 March 8pm A vs B, Mill Lane", into its cells. */
+export function splitLine(row: Row): Row {
+  const line = row.cells.filter(Boolean).slice(0, 6).join(', ');
+  const words = line.replace(/^(?:[-*•]|\d+\)) /, '').split(' ');
+  const isDate = (length: number) =>
+    /[\p{L}\d]/u.test(words[length - 1] ?? '') &&
+    !/^(?:at|the|as?|las?|le)$/i.test(words[length - 1] ?? '') &&
+    readDate(words.slice(0, length).join(' '))?.strayWords === 0;
+
+  let length = MAX_DATE_WORDS;
+  while (length > 0 && !isDate(length)) length--;
+  // A team's name may open with a word that is a weekday somewhere, as "Sun Valley" does.
+  while (readWeekdays(words[length - 1] ?? '') && isDate(length - 1)) length--;
+
+  const rest = words.slice(length).join(' ');
+  const [written = '', time = ''] = TIME_IN_LINE.exec(rest) ?? [];
+  const others = (readClock(time) ? rest.replace(written, ', ') : rest).split(', ').map(trimMarks);
+  return { ...row, cells: [words.slice(0, length).join(' '), time, ...others.filter(Boolean)] };
+}
+
+function headingDate({ cells }: Row): string | undefined {
+  const [only = '', ...others] = cells.filter(Boolean);
+  if (others.length > 0) return undefined;
+  return [only, ...only.split(/ [-–] |: /, 3)].find(part => readDate(part)?.strayWords === 0);
+}
+
+/** Where each day's matches stand under a heading with the date, gives them that date as a last cell. */
+export function withHeadingDates(rows: Row[]): Row[] {
+  const headings = rows.map(headingDate);
+  if (!headings.some(Boolean)) return rows;
+  const matches = rows.filter((_, index) => !headings[index]).slice(0, SAMPLE_SIZE);
+  const dated = matches.filter(row =>
+    row.cells.some(cell => readDate(cell) && !readScore(cell) && !readClock(cell)),
+  );
+  if (dated.length > 0) return rows;
+
+  const width = Math.max(...rows.map(row => row.cells.length));
+  let date = '';
+  return rows.flatMap((row, index) => {
+    // Any other heading, such as "To be arranged", ends the day above it.
+    const isNote = width > 3 && row.cells.filter(Boolean).length === 1 && Boolean(row.cells[0]);
+    date = headings[index] ?? (isNote && !headings[index - 1] ? '' : date);
+    const cells = Array.from({ length: width }, (_, column) => row.cells[column] ?? '');
+    return headings[index] || isNote ? [] : [{ ...row, cells: [...cells, date] }];
+  });
+}

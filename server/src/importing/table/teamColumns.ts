@@ -1,0 +1,75 @@
+import { nameKey } from '@turnout/core/imports/spelling';
+
+import { readClock } from '../cells/clock';
+import { readFigure, readScore } from '../cells/score';
+import { isNo, isYes, readSide } from '../cells/side';
+import { holds, namedAs, type Column } from './column';
+import { headerRank, isUnnamed } from './headers';
+
+/** Home, then away. */
+type Pair = [Column, Column];
+
+export const isFigure = (cell: string) => readFigure(cell) !== undefined;
+export const hasLetters = (cell: string) => /\p{L}/u.test(cell) && !/^https?:/.test(cell);
+
+export const isName = (cell: string) =>
+  hasLetters(cell) && ![readSide, readScore, readClock, isYes, isNo].some(test => test(cell));
+
+const pairsOf = (homes: Column[], aways: Column[]) =>
+  homes.flatMap(home => aways.filter(away => away !== home).map((away): Pair => [home, away]));
+
+/** Teams turn up on both sides, but never against themselves. */
+function playEachOther([home, away]: Pair): boolean {
+  const hosts = new Set(home.values.map(nameKey));
+  const clashes = home.cells.filter((cell, row) => hasLetters(cell) && cell === away.cells[row]);
+  return (
+    clashes.length <= home.values.length / 5 && away.values.some(cell => hosts.has(nameKey(cell)))
+  );
+}
+
+export function namedTeamColumns(columns: Column[]): Pair | undefined {
+  const homes = namedAs(columns, 'home', hasLetters);
+  const named = pairsOf(homes.slice(0, 4), namedAs(columns, 'away', hasLetters).slice(0, 4));
+  const withOpponent = pairsOf(homes.slice(0, 1), namedAs(columns, 'opponent', isName).slice(0, 1));
+  return [...named, ...withOpponent].find(playEachOther) ?? named[0];
+}
+
+/** The names on either side of a column of "vs" or "@", or else the first two that play each other. */
+export function unnamedTeamColumns(columns: Column[]): Pair | undefined {
+  const names = columns.filter(column => holds(column, isName, 0.8)).slice(0, 10);
+  const around = (marks: RegExp): Pair | undefined => {
+    const middle = columns.find(
+      ({ cells }) =>
+        cells.some(cell => marks.test(cell)) &&
+        cells.every(cell => marks.test(cell) || !isName(cell)),
+    );
+    const left = middle && names.findLast(({ index }) => index < middle.index);
+    const right = middle && names.find(({ index }) => index > middle.index);
+    return left && right && [left, right];
+  };
+  const visiting = around(/^(?:@|at)$/i);
+  if (visiting) return [visiting[1], visiting[0]];
+
+  const pair = pairsOf(names, names).find(playEachOther) ?? around(/^(?:[vV][sS]\.?|v|x)$/);
+  const isReversed =
+    pair && (headerRank(pair[0].header, 'away') >= 0 || headerRank(pair[1].header, 'home') >= 0);
+  return isReversed ? [pair[1], pair[0]] : pair;
+}
+
+/** Two columns of figures between, beside or after the teams, with no header or "Score" on both. */
+export function scoreColumnsBeside(
+  columns: Column[],
+  home: number,
+  away: number,
+): Pair | undefined {
+  const [left, right] = [Math.min(home, away), Math.max(home, away)];
+  const [first, second] = columns.filter(
+    column =>
+      column.index > left &&
+      column.index <= right + 2 &&
+      (isUnnamed(column.header) || headerRank(column.header, 'score') >= 0) &&
+      holds(column, isFigure, 0.8),
+  );
+  if (!first || !second) return undefined;
+  return home < away ? [first, second] : [second, first];
+}
