@@ -4,7 +4,14 @@ import { line, plainDate, problem, wholeNumber } from '../model/fields';
 import { byKickOff, matchFields, type Match } from '../model/match';
 import { SPORT_TRAITS } from '../model/sports';
 import type { Team } from '../model/team';
-import { addDaysToDate, dateOf, daysBetween, instantOf, wallTimeOf } from '../time/zone';
+import {
+  addDaysToDate,
+  dateOf,
+  daysBetween,
+  instantOf,
+  wallTimeOf,
+  type WallTime,
+} from '../time/zone';
 import { NO_PIN, readMapPin, writeMapPin } from './mapPin';
 import { MAX_REPEATS, weeklyKickOffs } from './repeats';
 import { likelyVenue } from './venues';
@@ -16,21 +23,27 @@ const typedNumber = z
   .trim()
   .transform(typed => (typed ? Number(typed) : null));
 
+const wallTime = z.object({ date: plainDate, time: z.iso.time({ precision: -1 }) });
+
 export const matchForm = matchFields
   .pick({ opponent: true, venueName: true, isHome: true, notes: true })
   .extend({
-    date: plainDate,
-    time: z.iso.time({ precision: -1 }),
+    ...wallTime.shape,
     durationMin: typedNumber.pipe(matchFields.shape.durationMin),
     maxPlayers: typedNumber.pipe(matchFields.shape.maxPlayers),
     mapPin: line(0, 2000)
-      .refine(pasted => readMapPin(pasted) !== null, problem('webAddress'))
+      .refine(pasted => readMapPin(pasted) !== null, problem('mapPin'))
       .transform(pasted => readMapPin(pasted) ?? NO_PIN),
     repeats: wholeNumber(1, MAX_REPEATS),
   });
 
 export type MatchFormValues = z.input<typeof matchForm>;
 export type MatchEntry = z.output<typeof matchForm>;
+
+/** Null while the date or the time is incomplete. */
+export function kickOffOf(entered: WallTime, timeZone: string): string | null {
+  return wallTime.safeParse(entered).success ? instantOf(entered, timeZone) : null;
+}
 
 export function formValuesOf(match: Match, timeZone: string): MatchFormValues {
   return {

@@ -1,7 +1,7 @@
-import { answerOf, standingOf, type Response } from '@turnout/core/model/attendance';
+import { answerOf, standingOf } from '@turnout/core/model/attendance';
 import type { Match } from '@turnout/core/model/match';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
@@ -19,6 +19,11 @@ const BUTTONS = [
   { response: 'notGoing', icon: 'close', chosenKind: 'danger' },
 ] as const;
 
+// A browser's button is "pressed", a state that phones call "selected".
+const toggled = (isOn: boolean) => ({
+  [Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected']: isOn,
+});
+
 /** The user's own answer, and how the team's numbers stand. */
 export function RsvpCard({ match, hasStarted }: { match: Match; hasStarted: boolean }) {
   const { t } = useTranslation(['matches', 'terms']);
@@ -26,7 +31,8 @@ export function RsvpCard({ match, hasStarted }: { match: Match; hasStarted: bool
   const answer = useAnswer(match);
   const { answers, turnout } = useTurnout(match.id);
   const mine = answerOf(answers, me.id);
-  const chosen: Response | undefined = mine?.outdated ? undefined : mine?.response;
+  const chosen = mine?.outdated ? undefined : mine?.response;
+  const isWaiting = standingOf(mine) === 'waiting';
   const isLocked = hasStarted && me.role !== 'manager';
   const isFull = turnout.going.length >= (match.maxPlayers ?? Infinity);
 
@@ -36,7 +42,7 @@ export function RsvpCard({ match, hasStarted }: { match: Match; hasStarted: bool
       return (
         <IconLine icon="calendar-clock" tone="warning" text={t(`rsvp.moved.${mine.response}`)} />
       );
-    if (standingOf(mine) === 'waiting') {
+    if (isWaiting) {
       const place = turnout.waiting.findIndex(member => member.id === me.id) + 1;
       return <IconLine {...STANDING_LOOKS.waiting} text={t('rsvp.waiting', { place })} />;
     }
@@ -49,12 +55,10 @@ export function RsvpCard({ match, hasStarted }: { match: Match; hasStarted: bool
         {BUTTONS.map(({ response, icon, chosenKind }) => (
           <Stack key={response} style={styles.half}>
             <Button
-              icon={icon}
+              icon={isWaiting && response === 'going' ? STANDING_LOOKS.waiting.icon : icon}
               label={t(`terms:standing.${response}`)}
               kind={response === chosen ? chosenKind : 'secondary'}
-              // Browsers read the first of these, and phones the second.
-              aria-pressed={response === chosen}
-              accessibilityState={{ selected: response === chosen }}
+              {...toggled(response === chosen)}
               disabled={isLocked}
               onPress={() => answer(response)}
             />

@@ -2,18 +2,27 @@ import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS } from '@ui/shared/theme/tokens';
-import { memo, useMemo } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from '../hooks/useCountdown';
 
 const UNITS = ['days', 'hours', 'minutes', 'seconds'] as const;
+const WIDTH_FOR_LARGE_DIGITS = 290;
 
-const Digits = memo(({ unit, value }: { unit: (typeof UNITS)[number]; value: number }) => {
+type DigitsProps = { unit: (typeof UNITS)[number]; value: number; isCompact: boolean };
+
+const Digits = memo(({ unit, value, isCompact }: DigitsProps) => {
+  const styles = useStyles();
   const { t } = useTranslation('home');
   return (
-    <Stack row aria-hidden align="baseline" justify="center" style={useStyles().cell}>
-      <Text variant="score" tone="onHero" maxFontSizeMultiplier={1}>
+    <Stack row aria-hidden align="baseline" justify="center" style={styles.cell}>
+      <Text
+        variant="score"
+        tone="onHero"
+        maxFontSizeMultiplier={1}
+        style={isCompact && styles.compact}
+      >
         {String(value).padStart(2, '0')}
       </Text>
       <Text variant="badge" tone="onHeroSoft" maxFontSizeMultiplier={1.2}>
@@ -26,6 +35,7 @@ const Digits = memo(({ unit, value }: { unit: (typeof UNITS)[number]; value: num
 export function Countdown({ startsAt }: { startsAt: string }) {
   const { t } = useTranslation('home');
   const parts = useCountdown(startsAt);
+  const [isNarrow, setIsNarrow] = useState(false);
   const { days, hours, minutes } = parts;
   // Without the seconds, which a screen reader would never finish reading.
   const spoken = useMemo(
@@ -38,9 +48,15 @@ export function Countdown({ startsAt }: { startsAt: string }) {
     [t, days, hours, minutes],
   );
   return (
-    <Stack row gap="sm" role="timer" aria-label={spoken}>
+    <Stack
+      row
+      gap="sm"
+      role="timer"
+      aria-label={spoken}
+      onLayout={event => setIsNarrow(event.nativeEvent.layout.width < WIDTH_FOR_LARGE_DIGITS)}
+    >
       {UNITS.map(unit => (
-        <Digits key={unit} unit={unit} value={parts[unit]} />
+        <Digits key={unit} unit={unit} value={parts[unit]} isCompact={isNarrow || days > 99} />
       ))}
     </Stack>
   );
@@ -56,4 +72,5 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.control,
     backgroundColor: palette.heroInset,
   },
+  compact: { fontSize: 32 },
 }));

@@ -1,15 +1,14 @@
 import type { Match } from '@turnout/core/model/match';
 import { SPORT_TRAITS } from '@turnout/core/model/sports';
 import { phaseOf } from '@turnout/core/schedule/phase';
-import { matchText } from '@turnout/core/schedule/sharedText';
 import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { Stack } from '@ui/shared/components/Stack';
 import { useIsManager, useMe, useTeam } from '@ui/shared/hooks/useTeam';
 import { RsvpCard } from '@ui/shared/match/RsvpCard';
+import { ShareMatchButton } from '@ui/shared/match/ShareMatchButton';
 import { useComingMatches } from '@ui/shared/match/useComingMatches';
 import { useOpenMap } from '@ui/shared/match/useOpenMap';
-import { useShareText } from '@ui/shared/match/useShareText';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
@@ -34,20 +33,13 @@ function NoUpcomingMatch() {
 }
 
 function Shortcuts({ match }: { match: Match }) {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   const navigator = useNavigator();
   const isManager = useIsManager();
-  const share = useShareText(matchText, match);
   const openMap = useOpenMap(match);
   return (
     <Stack row wrap gap="sm">
-      <Button
-        grow
-        kind="secondary"
-        icon="share-variant-outline"
-        label={t('common:share')}
-        onPress={share}
-      />
+      <ShareMatchButton match={match} />
       {isManager && (
         <Button
           grow

@@ -9,32 +9,14 @@ import { IconLine } from '@ui/shared/match/IconLine';
 import { TeamTimeNote } from '@ui/shared/match/TeamTimeNote';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { PitchLines } from '@ui/shared/team/PitchLines';
+import { Turf } from '@ui/shared/team/Turf';
 import { Versus } from '@ui/shared/team/Versus';
 import { themedStyles, usePalette } from '@ui/shared/theme/theme';
 import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
 
 import { Countdown } from './Countdown';
-
-function Turf() {
-  const { heroTop, heroBottom, onHero } = usePalette();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id="turf" x1="0" y1="0" x2="0.3" y2="1">
-            <Stop offset="0" stopColor={heroTop} />
-            <Stop offset="1" stopColor={heroBottom} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="1" height="1" fill="url(#turf)" />
-      </Svg>
-      <PitchLines sport={useTeam().sport} color={onHero} opacity={0.1} />
-    </View>
-  );
-}
 
 function Eyebrow({ text }: { text: string }) {
   return (
@@ -50,12 +32,16 @@ export function NextMatchCard({ match, hasStarted }: { match: Match; hasStarted:
   const navigator = useNavigator();
   const formats = useFormats();
   const team = useTeam();
+  const { onHero } = usePalette();
   return (
     <Touchable
       onPress={() => navigator.navigate('Match', { matchId: match.id })}
       style={styles.card}
     >
       <Turf />
+      <View style={styles.pitch}>
+        <PitchLines sport={team.sport} color={onHero} opacity={0.14} />
+      </View>
       <Stack row wrap justify="space-between">
         <Eyebrow text={t('nextMatch')} />
         <Eyebrow text={t(match.isHome ? 'terms:side.home' : 'terms:side.away')} />
@@ -102,6 +88,8 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.card,
     backgroundColor: palette.heroBottom,
   },
+  // Puts the centre circle between the crests.
+  pitch: { position: 'absolute', top: -47, left: 0, right: 0, height: 240 },
   eyebrow: { letterSpacing: 1 },
   live: { minHeight: 62, borderRadius: RADIUS.control, backgroundColor: palette.heroInset },
 }));

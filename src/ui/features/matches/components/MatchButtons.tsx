@@ -1,18 +1,16 @@
 import type { Match } from '@turnout/core/model/match';
 import type { Phase } from '@turnout/core/schedule/phase';
-import { matchText } from '@turnout/core/schedule/sharedText';
 import { Button } from '@ui/shared/components/Button';
 import { Stack } from '@ui/shared/components/Stack';
 import { useIsManager } from '@ui/shared/hooks/useTeam';
-import { useShareText } from '@ui/shared/match/useShareText';
+import { ShareMatchButton } from '@ui/shared/match/ShareMatchButton';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
 export function MatchButtons({ match, phase }: { match: Match; phase: Phase }) {
-  const { t } = useTranslation(['matches', 'common']);
+  const { t } = useTranslation('matches');
   const navigator = useNavigator();
   const isManager = useIsManager();
-  const share = useShareText(matchText, match);
   const matchId = match.id;
   return (
     <Stack gap="sm">
@@ -24,13 +22,7 @@ export function MatchButtons({ match, phase }: { match: Match; phase: Phase }) {
         />
       )}
       <Stack row wrap gap="sm">
-        <Button
-          grow
-          kind="secondary"
-          icon="share-variant-outline"
-          label={t('common:share')}
-          onPress={share}
-        />
+        <ShareMatchButton match={match} />
         {isManager && phase !== 'cancelled' && (
           <Button
             grow

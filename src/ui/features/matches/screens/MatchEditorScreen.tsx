@@ -1,5 +1,26 @@
-import { Screen } from '@ui/shared/components/Screen';
+import type { Match } from '@turnout/core/model/match';
+import { useTable } from '@ui/shared/hooks/useTeam';
+import type { ScreenProps } from '@ui/shared/navigation/routes';
+import { useState } from 'react';
 
-export function MatchEditorScreen() {
-  return <Screen kind="pushed" title="MatchEditor" />;
+import { MatchForm } from '../components/MatchForm';
+import { MissingMatch } from '../components/MissingMatch';
+import { useEditMatch } from '../hooks/useEditMatch';
+import { useNewMatch } from '../hooks/useNewMatch';
+
+function NewMatch({ date }: { date?: string }) {
+  return <MatchForm isNew {...useNewMatch(date)} />;
+}
+
+function EditMatch({ match }: { match: Match }) {
+  return <MatchForm {...useEditMatch(match)} />;
+}
+
+export function MatchEditorScreen({ route }: ScreenProps<'MatchEditor'>) {
+  const { matchId, date } = route.params ?? {};
+  const matches = useTable('matches');
+  // As it was on opening: what another manager changes meanwhile is not this user's edit.
+  const [opened] = useState(matchId ? matches[matchId] : undefined);
+  if (!matchId) return <NewMatch date={date} />;
+  return opened ? <EditMatch match={opened} /> : <MissingMatch />;
 }

@@ -6,8 +6,7 @@ export const calendar = {
   freeDay: 'No match on this day',
   addOnDay: 'Tap to schedule one',
   comingUp: 'Coming up',
-  shareFixtures: 'Share fixtures',
+  noOthers: 'No other match is scheduled yet.',
   showMore: 'Show more',
   importFixtures: 'Import fixtures',
-  importDetail: 'A whole season from the league’s file',
 };

@@ -1,7 +1,7 @@
 export const matches = {
   title: 'Match',
   schedule: 'Schedule match',
-  teamTime: 'Times are the team’s: {{city}} time',
+  teamTime: 'In the team’s time ({{city}})',
   minutes: '{{minutes}} min',
   noVenue: 'No venue yet',
   pinnedVenue: 'Pinned on the map',
