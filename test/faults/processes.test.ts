@@ -11,7 +11,7 @@ import { eventually } from '../support/eventually';
 import { setUpTeam } from '../support/people';
 import { scratchName } from '../support/scratchServer';
 import { startPhone } from '../sync/phone';
-import { spawnServer, startServerProcess } from './serverProcess';
+import { spawnServer, startServerProcess } from '../../dev/server/serverProcess';
 
 const [database, backup] = [scratchName(), scratchName()];
 const inbox = await startInbox();
@@ -100,7 +100,7 @@ test('killed in the middle of writes, it loses none that it acknowledged and rep
   writeThrough(async () => {
     servers[0].child.kill('SIGKILL');
     await servers[0].exited;
-    servers[0] = await startServerProcess(settings, servers[0].port);
+    servers[0] = await startServerProcess({ ...settings, PORT: servers[0].port });
   }));
 
 test('with its database connections cut it recovers by itself', () =>
@@ -145,7 +145,7 @@ test('after a backup is restored, a phone syncs afresh although the revision has
     await servers[0].exited;
     settings.DATABASE_URL = DATABASE_URL;
     await query(meanwhile);
-    servers[0] = await startServerProcess(settings, servers[0].port);
+    servers[0] = await startServerProcess({ ...settings, PORT: servers[0].port });
   }
   await restart(settings.DATABASE_URL, `CREATE DATABASE ${backup} TEMPLATE ${database}`);
   await schedule({ opponent: 'Lost with the old disk' });
