@@ -74,3 +74,9 @@ export function typefaceFor(text: string, voice: Voice): Typeface {
     widthOf: narrowWidth,
   };
 }
+
+/** How wide capitals run on one line, at a size of 1. */
+export function breadthOf(text: string): number {
+  const { widthOf, scale } = typefaceFor(text, 'display');
+  return [...text].reduce((sum, letter) => sum + widthOf(letter) * scale, 0);
+}

@@ -19,8 +19,6 @@ export const flyers = {
   stars: {
     title: 'Featured players',
     hint: 'Pick up to {{most}}. The first takes the lead.',
-    full: 'That makes {{most}}. Take one out to pick another.',
-    figures: '{{scored}} · {{assisted}}',
   },
   type: { match: 'Match', players: 'Players', result: 'Result' },
   size: { post: 'Post', story: 'Story' },

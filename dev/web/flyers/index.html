@@ -1,0 +1,13 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="../fonts.css" />
+    <title>Flyer proofs</title>
+  </head>
+  <body>
+    <main id="proofs" style="display: flex; flex-wrap: wrap; align-items: start; gap: 16px"></main>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>
