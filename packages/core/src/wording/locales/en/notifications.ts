@@ -1,1 +1,36 @@
-export const notifications = {};
+export const notifications = {
+  title: {
+    reminder: 'Reminder: {{fixture}}',
+    nudge: 'Can you play? {{fixture}}',
+    cancelled: 'Cancelled: {{fixture}}',
+    reinstated: 'Back on: {{fixture}}',
+    moved: 'Moved: {{fixture}}',
+    newVenue: 'New venue: {{fixture}}',
+    movedUp: 'You’re in: {{fixture}}',
+    short: 'Short of players: {{fixture}}',
+  },
+  // `matches` is always two or more.
+  titleOfSeveral: {
+    reminder: 'Reminder: {{matches}} matches of {{team}}',
+    nudge: 'Can you play? {{matches}} matches of {{team}}',
+    cancelled: 'Cancelled: {{matches}} matches of {{team}}',
+    reinstated: 'Back on: {{matches}} matches of {{team}}',
+    moved: 'Moved: {{matches}} matches of {{team}}',
+    newVenue: 'New venue: {{matches}} matches of {{team}}',
+    movedUp: 'You’re in: {{matches}} matches of {{team}}',
+    short: 'Short of players: {{matches}} matches of {{team}}',
+  },
+  standing: {
+    going: 'You’re going.',
+    waiting: 'You’re on the waitlist.',
+    noAnswer: 'You haven’t answered yet.',
+  },
+  abroad: '{{kickOff}} ({{city}} time)',
+  wasAt: 'Was {{kickOff}}',
+  wasIn: 'Was at {{venue}}',
+  movedUp: 'You’ve moved up from the waitlist and have a place.',
+  short_one: '{{name}} dropped out. {{count}} more player is needed.',
+  short_other: '{{name}} dropped out. {{count}} more players are needed.',
+  andMore_one: 'and {{count}} more',
+  andMore_other: 'and {{count}} more',
+};
