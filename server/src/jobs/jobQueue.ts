@@ -12,20 +12,30 @@ import type pg from 'pg';
 
 import type { Database } from '../db/database';
 
-/** A job with the `key` of one that is still waiting replaces it. */
-type JobOptions = { key?: string; delaySeconds?: number };
+/** A job with the `key` of one that is still waiting replaces it. A bulk job lets others go first. */
+type JobOptions = { key?: string; delaySeconds?: number; isBulk?: boolean };
 
-/** Adds a job. Given a transaction, the job exists only if that commits. */
-export async function addJob(
+/** Adds jobs in one statement. Given a transaction, they exist only if that commits. */
+export async function addJobs(
+  db: Database,
+  name: string,
+  jobs: { payload: unknown; key?: string }[],
+  { delaySeconds = 0, isBulk = false }: Omit<JobOptions, 'key'> = {},
+) {
+  // In the order of their keys, so that two callers cannot deadlock.
+  await sql`SELECT graphile_worker.add_job(${name}, payload, job_key := key,
+      priority := ${Number(isBulk)}, run_at := now() + make_interval(secs => ${delaySeconds}))
+    FROM json_to_recordset(${JSON.stringify(jobs)}) AS given(payload json, key text)
+    ORDER BY key`.execute(db);
+}
+
+export function addJob(
   db: Database,
   name: string,
   payload: unknown = {},
-  { key, delaySeconds = 0 }: JobOptions = {},
+  { key, ...options }: JobOptions = {},
 ) {
-  await sql`SELECT FROM graphile_worker.add_job(${name}, ${JSON.stringify(payload)},
-    job_key := ${key ?? null}, run_at := now() + make_interval(secs => ${delaySeconds}))`.execute(
-    db,
-  );
+  return addJobs(db, name, [{ payload, key }], options);
 }
 
 /** Durable jobs in PostgreSQL. Each runs in one process, and again with backoff if it throws. */

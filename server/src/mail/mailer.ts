@@ -1,12 +1,32 @@
-import { createTransport } from 'nodemailer';
+import { MINUTE } from '@turnout/core/time/instants';
+import { createTransport, type NodemailerError } from 'nodemailer';
 
 import type { Settings } from '../config/settings';
 import { letterAsHtml, letterAsText, type Letter } from './letter';
 
+/** Rejects with a MailFailure. */
 export type Mailer = { send(to: string, letter: Letter): Promise<void> };
 
+export class MailFailure extends Error {
+  readonly code?: string;
+  readonly responseCode?: number;
+  /** The address itself was refused, so trying again is of no use. */
+  readonly isFinal: boolean;
+
+  // SMTP servers quote the address in their replies, and a failed job stores its error's message.
+  constructor({ code, command, responseCode, permanent, message }: NodemailerError) {
+    super(`mail not sent: ${responseCode ? `${command} answered ${responseCode}` : message}`);
+    this.code = code;
+    this.responseCode = responseCode;
+    this.isFinal = command === 'RCPT TO' && permanent === true;
+  }
+}
+
 export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
-  const transport = createTransport(SMTP_URL, { from: MAIL_FROM });
+  const transport = createTransport(
+    { url: SMTP_URL, connectionTimeout: MINUTE / 2, socketTimeout: MINUTE },
+    { from: MAIL_FROM },
+  );
   return {
     async send(to, letter) {
       const { subject, unsubscribe } = letter;
@@ -14,12 +34,9 @@ export function createSmtpMailer({ SMTP_URL, MAIL_FROM }: Settings): Mailer {
         'List-Unsubscribe': `<${unsubscribe.url}>`,
         'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
       };
-      await transport.sendMail({
-        to,
-        subject,
-        text: letterAsText(letter),
-        html: letterAsHtml(letter),
-        headers,
+      const mail = { to, subject, text: letterAsText(letter), html: letterAsHtml(letter), headers };
+      await transport.sendMail(mail).catch((error: NodemailerError) => {
+        throw new MailFailure(error);
       });
     },
   };

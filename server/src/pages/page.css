@@ -83,6 +83,47 @@ a {
 .row > * {
   flex: 1;
 }
+.ends {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: 12px;
+  font-size: 14px;
+}
+.overline {
+  color: var(--accent);
+  font-weight: 800;
+}
+.lines {
+  white-space: pre-line;
+}
+/* A link in a line of text that a thumb can hit. */
+.roomy {
+  margin: -6px;
+  padding: 14px 6px;
+}
+:target {
+  scroll-margin-top: 30vh;
+}
+progress {
+  appearance: none;
+  width: 100%;
+  height: 8px;
+  margin-bottom: -6px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--border);
+}
+::-webkit-progress-bar {
+  background: none;
+}
+::-webkit-progress-value {
+  background: var(--accent);
+}
+::-moz-progress-bar {
+  background: var(--accent);
+}
 .secondary {
   color: var(--secondary);
 }
@@ -94,8 +135,16 @@ a {
   color: var(--danger);
   font-weight: 700;
 }
+label {
+  font-weight: 700;
+}
+footer {
+  margin-top: 12px;
+  font-size: 14px;
+}
 .button,
-input {
+input,
+select {
   min-height: 48px;
   padding: 11px 12px;
   border: 1px solid var(--outline);
@@ -111,9 +160,16 @@ input {
   text-decoration: none;
   cursor: pointer;
 }
-.button.primary {
+.button.primary,
+.button[aria-pressed='true'] {
   border-color: var(--accent);
   background: var(--accent);
+  color: var(--on-accent);
+}
+.button.destructive,
+.button[aria-pressed='true'][value='notGoing'] {
+  border-color: var(--danger);
+  background: var(--danger);
   color: var(--on-accent);
 }
 .button:active {

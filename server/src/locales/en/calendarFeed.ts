@@ -1,1 +1,4 @@
-export const calendarFeed = {};
+export const calendarFeed = {
+  answer: 'Your answer: {{standing}}',
+  map: 'Map: {{url}}',
+};
