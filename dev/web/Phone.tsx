@@ -1,3 +1,4 @@
+import { Banners, ScheduledNotifications } from './Notifications';
 import { usePhoneState, type SystemSheet } from './phoneState';
 import { readSwitch, setSwitch, SWITCHES, type SwitchName } from './switches';
 
@@ -27,6 +28,7 @@ export function Phone({ hasFake }: { hasFake: boolean }) {
   );
   return (
     <>
+      <Banners />
       {sheet && <Sheet {...sheet} />}
       <aside className="switches">
         <h2>This phone</h2>
@@ -51,6 +53,7 @@ export function Phone({ hasFake }: { hasFake: boolean }) {
             </a>
           ))}
         </div>
+        <ScheduledNotifications />
       </aside>
     </>
   );

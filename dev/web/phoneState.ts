@@ -1,3 +1,4 @@
+import type { PushMessage } from '@domain/pushGateway';
 import { useSyncExternalStore } from 'react';
 
 export type SystemSheet = {
@@ -8,9 +9,16 @@ export type SystemSheet = {
   onDone(): void;
 };
 
-type PhoneState = { sheet?: SystemSheet; gallery: string[] };
+export type Banner = PushMessage & { onTap(): void };
 
-let state: PhoneState = { gallery: [] };
+type PhoneState = {
+  sheet?: SystemSheet;
+  gallery: string[];
+  banners: Banner[];
+  scheduled: (Banner & { time: number })[];
+};
+
+let state: PhoneState = { gallery: [], banners: [], scheduled: [] };
 const listeners = new Set<() => void>();
 
 function change(changes: Partial<PhoneState>) {
@@ -27,6 +35,14 @@ function subscribe(listener: () => void) {
 export const usePhoneState = () => useSyncExternalStore(subscribe, () => state);
 
 export const addToGallery = (uri: string) => change({ gallery: [...state.gallery, uri] });
+
+const bannersWithout = (id: string) => state.banners.filter(banner => banner.id !== id);
+
+export const showBanner = (banner: Banner) =>
+  change({ banners: [banner, ...bannersWithout(banner.id)] });
+export const closeBanner = (id: string) => change({ banners: bannersWithout(id) });
+export const closeBanners = () => change({ banners: [] });
+export const listScheduled = (scheduled: PhoneState['scheduled']) => change({ scheduled });
 
 /** Resolves when the sheet is closed. */
 export async function showSystemSheet(sheet: Omit<SystemSheet, 'onDone'>) {

@@ -54,6 +54,39 @@ body {
   max-height: 380px;
   justify-self: center;
 }
+.banners {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  display: grid;
+  gap: 8px;
+}
+.banners > div {
+  display: flex;
+  border-radius: 16px;
+  background: #fff;
+  box-shadow: 0 4px 32px #0008;
+}
+.banners button {
+  padding: 12px 16px;
+  border: 0;
+  background: none;
+  color: inherit;
+}
+.notification {
+  flex: 1;
+  text-align: left;
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+.notification strong {
+  display: block;
+  font: 14px/1.4 Inter-Bold;
+}
+#scheduled {
+  width: 100%;
+}
 .switches {
   display: none;
 }
@@ -76,6 +109,8 @@ body {
     display: grid;
     gap: 12px;
     width: 220px;
+    max-height: calc(100% - 32px);
+    overflow: auto;
     padding: 16px;
     border-radius: 16px;
     background: #fff;

@@ -1,5 +1,68 @@
 import type { Match } from '@turnout/core/model/match';
+import type { NudgeReply } from '@turnout/core/reminders/chasing';
+import { noticeTexts } from '@turnout/core/reminders/texts';
+import { phaseOf } from '@turnout/core/schedule/phase';
+import { Button } from '@ui/shared/components/Button';
+import { Stack } from '@ui/shared/components/Stack';
+import { useAction } from '@ui/shared/hooks/useAction';
+import { useNow } from '@ui/shared/hooks/useNow';
+import { useDevice } from '@ui/shared/hooks/useRuntime';
+import { useSession } from '@ui/shared/hooks/useSession';
+import { useMe, useTeamState } from '@ui/shared/hooks/useTeam';
+import { useLocale } from '@ui/shared/i18n/useFormats';
+import { useTurnout } from '@ui/shared/match/useTurnout';
+import { useToast } from '@ui/shared/overlays/Toasts';
+import { useTranslation } from 'react-i18next';
 
-export function ChaseButtons(_props: { match: Match }) {
-  return null;
+function NudgeButton({ matchId }: { matchId: string }) {
+  const { t } = useTranslation('reminders', { keyPrefix: 'chase' });
+  const { api, sendOutbox } = useSession();
+  const toast = useToast();
+
+  const { run, isRunning } = useAction(async () => {
+    // The match itself, or answers to it, may still be queued.
+    await sendOutbox();
+    const { reached, unanswered } = await api.call<NudgeReply>('POST', `/matches/${matchId}/nudge`);
+    if (reached === unanswered) toast(t('nudged', { count: reached }));
+    else if (reached > 0) toast(t('nudgedSome', { reached, unanswered }));
+    else toast(t('nudgedNone'), 'failed');
+  });
+
+  return (
+    <Button
+      kind="secondary"
+      grow
+      icon="bell-ring-outline"
+      label={t('nudge')}
+      isBusy={isRunning}
+      onPress={run}
+    />
+  );
+}
+
+export function ChaseButtons({ match }: { match: Match }) {
+  const { t } = useTranslation('reminders', { keyPrefix: 'chase' });
+  const { sharing } = useDevice();
+  const reader = useLocale();
+  const me = useMe();
+  const state = useTeamState(whole => whole);
+  const { turnout } = useTurnout(match.id);
+  const share = useAction(() =>
+    sharing.shareText(noticeTexts(state.team, reader).chatList(state, match)),
+  );
+  if (phaseOf(match, useNow([match.startsAt])) !== 'upcoming') return null;
+
+  const canNudge = me.role === 'manager' && turnout.noAnswer.some(({ id }) => id !== me.id);
+  return (
+    <Stack row wrap gap="sm">
+      <Button
+        kind="secondary"
+        grow
+        icon="format-list-numbered"
+        label={t('shareList')}
+        onPress={share.run}
+      />
+      {canNudge && <NudgeButton matchId={match.id} />}
+    </Stack>
+  );
 }
