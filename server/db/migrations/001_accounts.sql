@@ -13,6 +13,7 @@ CREATE TABLE users (
 CREATE TABLE sign_ins (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  method text NOT NULL DEFAULT 'password' CHECK (method IN ('password', 'mail')),
   last_refresh_hash bytea,
   created_at timestamptz NOT NULL
 );
@@ -34,6 +35,28 @@ CREATE TABLE refresh_tokens (
   expires_at timestamptz NOT NULL
 );
 CREATE INDEX ON refresh_tokens (sign_in_id);
+
+-- Tied to a sign-in, so that a phone that has signed out is no longer known.
+CREATE TABLE push_tokens (
+  token text PRIMARY KEY,
+  platform text NOT NULL,
+  sign_in_id uuid NOT NULL REFERENCES sign_ins ON DELETE CASCADE,
+  user_id uuid NOT NULL
+);
+CREATE INDEX ON push_tokens (sign_in_id);
+
+-- By address, which may have no account yet. The hashes are null until the mail is sent.
+CREATE TABLE mail_codes (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  purpose text NOT NULL CHECK (purpose IN ('signIn', 'confirmEmail', 'deleteAccount')),
+  email text NOT NULL,
+  locale text,
+  code_hash bytea,
+  token_hash bytea UNIQUE,
+  wrong_tries integer NOT NULL DEFAULT 0,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON mail_codes (email);
 
 -- The layout that rate-limiter-flexible expects. `expire` is in milliseconds since 1970.
 CREATE TABLE attempts (

@@ -1,15 +1,19 @@
-import type { TokenPair } from '@turnout/core/model/account';
+import type { SignIn, TokenPair } from '@turnout/core/model/account';
 import { DAY, MINUTE, shift } from '@turnout/core/time/instants';
 import type { Generated } from 'kysely';
 
 import type { Database } from '../db/database';
 import { drawToken, hashToken } from './tokens';
+import { loadUser } from './users';
+
+type Method = 'password' | 'mail';
 
 declare module '../db/tables' {
   interface Tables {
     signIns: {
       id: Generated<string>;
       userId: string;
+      method: Method;
       lastRefreshHash: Buffer | null;
       createdAt: string;
     };
@@ -40,13 +44,19 @@ async function issueTokens(
   return { accessToken: access.token, refreshToken: refresh.token };
 }
 
-export async function startSignIn(db: Database, userId: string, now: string): Promise<TokenPair> {
+/** Call it in a transaction: a sign-in without tokens counts as dead. */
+export async function startSignIn(
+  db: Database,
+  userId: string,
+  method: Method,
+  now: string,
+): Promise<SignIn> {
   const signIn = await db
     .insertInto('signIns')
-    .values({ userId, createdAt: now })
+    .values({ userId, method, createdAt: now })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return issueTokens(db, signIn, now);
+  return { ...(await issueTokens(db, signIn, now)), user: await loadUser(db, userId) };
 }
 
 export async function endSignIn(db: Database, signInId: string): Promise<void> {
