@@ -19,6 +19,7 @@ import { RecordResultScreen } from '@ui/features/results/screens/RecordResultScr
 import { InviteScreen } from '@ui/features/roster/screens/InviteScreen';
 import { PlayerEditorScreen } from '@ui/features/roster/screens/PlayerEditorScreen';
 import { PlayerScreen } from '@ui/features/roster/screens/PlayerScreen';
+import { AccountNameScreen } from '@ui/features/settings/screens/AccountNameScreen';
 import { AccountSettingsScreen } from '@ui/features/settings/screens/AccountSettingsScreen';
 import { ConfirmEmailScreen } from '@ui/features/settings/screens/ConfirmEmailScreen';
 import { DeleteAccountScreen } from '@ui/features/settings/screens/DeleteAccountScreen';
@@ -78,10 +79,12 @@ export function SignedInStack() {
         <Screen name="CreateTeam" getComponent={() => CreateTeamScreen} />
         <Screen name="JoinTeam" getComponent={() => JoinTeamScreen} />
         <Screen name="AccountSettings" getComponent={() => AccountSettingsScreen} />
+        <Screen name="AccountName" getComponent={() => AccountNameScreen} />
         <Screen name="Password" getComponent={() => PasswordScreen} />
         <Screen name="ConfirmEmail" getComponent={() => ConfirmEmailScreen} />
         <Screen name="CalendarFeed" getComponent={() => CalendarFeedScreen} />
         <Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
+        <Screen name="MailSignIn" getComponent={() => MailSignInScreen} />
         <Screen name="RedeemLink" getComponent={() => RedeemLinkScreen} />
       </Group>
     </Navigator>

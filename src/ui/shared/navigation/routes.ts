@@ -23,6 +23,7 @@ export type Routes = {
   JoinTeam: { code?: string } | undefined;
   /** Settings, for a user with no team open. */
   AccountSettings: undefined;
+  AccountName: undefined;
   Password: undefined;
   ConfirmEmail: undefined;
   CalendarFeed: undefined;

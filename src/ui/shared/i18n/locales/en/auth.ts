@@ -17,4 +17,52 @@ export const auth = {
   agreement: 'By creating an account you accept the terms of use.',
   terms: 'Terms of use',
   privacy: 'Privacy policy',
+  continue: 'Continue',
+  notNow: 'Not now',
+  sendLink: 'Send link',
+  signInByMail: {
+    title: 'No password needed',
+    message: 'We will email you a link and a code. If you are new here, they create your account.',
+  },
+  resetByMail: {
+    title: 'Reset your password',
+    message: 'We will email you a link and a code. Use either, then choose a new password.',
+  },
+  mailSent: {
+    title: 'Check your email',
+    message: 'Open the link that we sent to {{email}}, or enter its code here.',
+    otherAddress: 'Use another address',
+  },
+  code: {
+    label: 'Code',
+    hint: 'No email? Look in your spam folder.',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  link: {
+    switchTitle: 'Sign in with this link?',
+    switchMessage:
+      'You are signed in as {{email}}. If the link is for another address, this phone switches to that account.',
+    use: 'Use the link',
+    redeeming: 'Signing you in…',
+    spentTitle: 'This link no longer works',
+    spentMessage: 'A link works once, for 10 minutes.',
+    askAgain: 'Get a new link',
+    failed: 'You are not signed in yet',
+  },
+  welcome: { title: 'Welcome to Turnout', message: 'What should your team call you?' },
+  choosePassword: {
+    title: 'Choose a new password',
+    effect: 'A new password signs you out on your other devices.',
+    ended:
+      'Your old password was set before this email was confirmed, so for your safety it no longer works.',
+  },
+  newPassword: 'New password',
+  savePassword: 'Save password',
+  discardUnsent: {
+    title: 'Some changes have not been sent',
+    message: 'If you sign out now, they are lost. Go online first to keep them.',
+    action: 'Discard and sign out',
+    cancel: 'Stay signed in',
+  },
 };

@@ -1,1 +1,60 @@
-export const settings = {};
+export const settings = {
+  account: 'Account',
+  about: 'About',
+  version: 'Version',
+  signOut: 'Sign out',
+  name: {
+    title: 'Your name',
+    hint: 'It changes in your teams too, unless you go by another name there.',
+  },
+  premium: {
+    title: 'Premium',
+    offer: 'No ads, more flyers, reports',
+    active: 'Active for {{team}}',
+  },
+  display: {
+    title: 'Display',
+    language: 'Language',
+    theme: 'Theme',
+    automatic: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  password: {
+    change: 'Change password',
+    set: 'Set a password',
+    current: 'Current password',
+    saved: 'Password saved',
+  },
+  confirmEmail: {
+    title: 'Confirm your email',
+    reason: 'Get reminders by email',
+    willSend: 'We will send a 6-digit code to {{email}}.',
+    send: 'Send code',
+    sent: 'Enter the 6-digit code that we sent to {{email}}.',
+    action: 'Confirm',
+    done: 'Email confirmed',
+  },
+  deletion: {
+    title: 'Delete account',
+    goes: {
+      title: 'What goes',
+      detail: 'Your email address, photos and sign-ins. You leave all your teams.',
+    },
+    stays: {
+      title: 'What stays',
+      detail: 'Your name and figures in past matches, and Premium time that is paid for.',
+    },
+    subscription: {
+      title: 'If you pay for Premium',
+      detail: 'Cancel it in the App Store or Google Play too.',
+    },
+    successor: 'Who manages {{team}} after you?',
+    teamGoes: '{{team}} will be deleted with all its history.',
+    nobodyElse: 'Nobody else in it has an account. To keep it, invite someone first.',
+    question: 'Delete your account?',
+    final: 'This cannot be undone.',
+    action: 'Delete for good',
+    done: 'Your account has been deleted.',
+  },
+};

@@ -1,0 +1,83 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
+import { setUpTeam } from '../../../../../test/support/people';
+import { showApp } from '../../../../../test/support/showApp';
+
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+async function openSettings(failure = 'none') {
+  const backend = createFakeBackend();
+  const { team, path, manager } = await setUpTeam(backend);
+  const app = await showApp(backend, { person: manager, team, faults: { failure } });
+  await press('Settings', 'tab');
+  return { ...app, path, manager };
+}
+
+async function rename(name) {
+  await press(/Ana Lima/);
+  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await press('Save');
+  await screen.findByRole('button', { name: new RegExp(name) });
+}
+
+test('signing out asks before discarding changes, and sends them when it can', async () => {
+  const { faults, manager, path } = await openSettings('unreachable');
+  const { accessToken } = await manager.call('POST', '/auth/login', manager);
+  const fromOtherPhone = route =>
+    manager.call('GET', route, undefined, { headers: { authorization: `Bearer ${accessToken}` } });
+  await rename('Ana Duarte');
+  await press('Sign out');
+  await press('Stay signed in');
+  expect(await screen.findByText('Offline – changes pending')).toBeOnTheScreen();
+
+  faults.failure = 'none';
+  await press('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect((await fromOtherPhone('/account')).displayName).toBe('Ana Duarte');
+  expect((await fromOtherPhone(`${path}/changes`)).memberships[0].playerName).toBe('Ana Duarte');
+  await waitFor(async () => expect((await manager.send('GET', '/account')).status).toBe(401));
+});
+
+test('discarding signs out without a connection, and leaves nothing of the user on the phone', async () => {
+  const { device, manager } = await openSettings('unreachable');
+  await rename('Ana Duarte');
+  await press('Sign out');
+  await press('Discard and sign out');
+
+  await screen.findByRole('button', { name: 'Sign in' });
+  await waitFor(() => expect(JSON.stringify([...device.stored])).not.toContain(manager.user.id));
+  expect(await device.vault.read()).toBeNull();
+});
+
+test('the language also becomes that of the account, and the theme is kept', async () => {
+  const { device, manager } = await openSettings();
+  await press(/Theme/);
+  await press('Dark', 'radio');
+  await press(/Language/);
+  await press('Deutsch', 'radio');
+
+  await waitFor(async () => expect((await manager.call('GET', '/account')).locale).toBe('de-GB'));
+  await waitFor(() =>
+    expect(JSON.parse(device.stored.get('preferences'))).toMatchObject({
+      language: '"de"',
+      theme: '"dark"',
+    }),
+  );
+});
+
+test('shows the version, and opens the legal pages of the server', async () => {
+  const { device } = await openSettings();
+  await press('Privacy policy');
+  await waitFor(() => expect(device.opened).toEqual(['https://turnout.example/privacy']));
+  expect(screen.getByText('1.0.0')).toBeOnTheScreen();
+});
+
+test('deleting the account needs a connection, and says so', async () => {
+  await openSettings('unreachable');
+  await press('Delete account');
+  await screen.findByText('Who manages Thursday FC after you?');
+  await press('Delete account');
+  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+});

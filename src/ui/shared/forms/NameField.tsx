@@ -1,0 +1,20 @@
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { BoundText } from './Bound';
+
+/** The user's own name. */
+export function NameField<Values extends FieldValues, Output>(
+  field: Omit<Parameters<typeof BoundText<Values, Output>>[0], 'label'>,
+) {
+  const { t } = useTranslation('auth');
+  return (
+    <BoundText
+      label={t('name')}
+      hint={t('nameHint')}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...field}
+    />
+  );
+}
