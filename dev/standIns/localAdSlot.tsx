@@ -3,7 +3,7 @@ import { Chip } from '@ui/shared/components/Chip';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { themedStyles } from '@ui/shared/theme/theme';
-import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
+import { SPACE } from '@ui/shared/theme/tokens';
 
 function Banner() {
   return (
@@ -19,7 +19,6 @@ function Banner() {
 const useStyles = themedStyles(palette => ({
   banner: {
     paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.control,
     backgroundColor: palette.inset,
   },
 }));

@@ -1,4 +1,4 @@
-import { failureOf, type Failure } from '@data/api/apiClient';
+import { finalRefusalOf, type Failure } from '@data/api/apiClient';
 import type { Session } from '@data/session/session';
 import { memorised, type Memory } from '@data/store/memory';
 import type { Billing, Receipt } from '@domain/billing';
@@ -14,8 +14,6 @@ declare module '@data/store/memory' {
     pendingReceipt?: PendingReceipt;
   }
 }
-
-const ANSWERS = [400, 403, 404, 409, 413, 422];
 
 function remember({ store, flush }: Session, memory: Memory) {
   store.dispatch(memorised(memory));
@@ -56,8 +54,8 @@ export async function deliverReceipt(session: Session, pending: PendingReceipt) 
     await session.api.call('POST', `/teams/${teamId}/entitlement`, claim);
     await session.pull(teamId);
   } catch (error) {
-    refusal = failureOf(error);
-    if (!refusal || !ANSWERS.includes(refusal.status)) throw error;
+    refusal = finalRefusalOf(error);
+    if (!refusal) throw error;
   }
   if (session.store.getState().memory.pendingReceipt === pending)
     await remember(session, { pendingReceipt: undefined });

@@ -54,4 +54,33 @@ export const premium = {
     fromFormerTeam: 'Your subscription already serves another team, which loses it if you move it.',
     action: 'Move Premium',
   },
+  reports: {
+    title: '{{year}} reports',
+    choice: 'Report',
+    tab: { scorers: 'Scorers', assists: 'Assists', expenses: 'Expenses' },
+    preview: 'Preview: {{title}}',
+    page: 'Page {{page}} of {{pages}}',
+    yearTotal: 'Total for {{year}}',
+    previousPage: 'Previous page',
+    nextPage: 'Next page',
+    sharePicture: 'Share picture',
+    sharePage: 'Share page {{page}}',
+    shareCsv: 'Share CSV',
+    empty: {
+      title: 'Nothing to report for {{year}}',
+      scorers: 'Record a result with its scorers, and they will be ranked here.',
+      assists: 'Record a result with its assists, and they will be ranked here.',
+      expenses: 'Add expenses under Stats, and they will be totalled here.',
+    },
+    upsell: {
+      title: 'Reports come with Premium',
+      message:
+        'Share top scorers, assist leaders and expenses as a picture for the group or as a spreadsheet.',
+      action: 'See Premium',
+    },
+    player: {
+      title: 'Managers export reports',
+      message: 'Ask one of your managers to share the table with the team.',
+    },
+  },
 };

@@ -1,0 +1,59 @@
+import { useTeam } from '@ui/shared/hooks/useTeam';
+import { PitchLines } from '@ui/shared/team/PitchLines';
+import { themedStyles, usePalette } from '@ui/shared/theme/theme';
+import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+type ShowcaseProps<Item> = {
+  /** The first stands in front. */
+  items: Item[];
+  renderItem(item: Item, width: number): ReactNode;
+  children: ReactNode;
+};
+
+const PLACES = [
+  { share: 0.41, style: { zIndex: 1 } },
+  { share: 0.33, style: { left: '1%', transform: [{ rotate: '-7deg' }] } },
+  { share: 0.33, style: { right: '1%', transform: [{ rotate: '7deg' }] } },
+] as const;
+
+/** A card with three pieces of the team's own artwork, fanned out above its text. */
+export function Showcase<Item>({ items, renderItem, children }: ShowcaseProps<Item>) {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  return (
+    <View style={styles.card}>
+      <PitchLines sport={useTeam().sport} color={usePalette().onHero} opacity={0.07} />
+      <View style={styles.fan} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+        {PLACES.map(({ share, style }, at) => {
+          const item = items[at];
+          return item && width > 0 ? (
+            <View key={at} style={[styles.piece, style]}>
+              {renderItem(item, Math.round(width * share))}
+            </View>
+          ) : null;
+        })}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    gap: SPACE.md,
+    padding: SPACE.lg,
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    backgroundColor: palette.heroBottom,
+  },
+  fan: { aspectRatio: 1.85, alignItems: 'center', justifyContent: 'center' },
+  piece: {
+    position: 'absolute',
+    overflow: 'hidden',
+    borderWidth: 2,
+    borderRadius: SPACE.sm,
+    borderColor: palette.onHero,
+  },
+}));

@@ -1,0 +1,119 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
+import { createLocalBilling } from '../../../../../dev/standIns/localBilling';
+import { createMemoryDevice } from '../../../../../test/support/memoryDevice';
+import { setUpTeam } from '../../../../../test/support/people';
+import { showApp } from '../../../../../test/support/showApp';
+
+const press = async name =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const expectText = async wanted => expect(await screen.findByText(wanted)).toBeOnTheScreen();
+
+async function setUp() {
+  const backend = createFakeBackend();
+  const club = await setUpTeam(backend);
+  const store = { outcome: 'succeeds' };
+  const billing = createLocalBilling(createMemoryDevice(), () => store.outcome);
+  return {
+    ...club,
+    backend,
+    store,
+    billing,
+    isPremium: async (id = club.team.id) =>
+      (await club.manager.call('GET', `/teams/${id}`)).premiumUntil !== null,
+    async openPremium(options = {}) {
+      const app = await showApp(backend, {
+        person: club.manager,
+        team: club.team,
+        billing,
+        ...options,
+      });
+      fireEvent.press(await screen.findByRole('tab', { name: 'Stats' }));
+      await press('Export reports');
+      await press('See Premium');
+      return app;
+    },
+  };
+}
+
+test('shows the price, the renewal terms and the legal links', async () => {
+  const { device } = await (await setUp()).openPremium();
+  await expectText('£19.99 a year');
+  await expectText(/^Renews each year at £19.99/);
+  fireEvent.press(screen.getByRole('link', { name: 'Terms of use' }));
+  await waitFor(() => expect(device.opened).toEqual(['https://turnout.example/terms']));
+});
+
+test('a purchase that is cancelled, refused or tried offline says so and changes nothing', async () => {
+  const { openPremium, store, billing, isPremium } = await setUp();
+  const { faults } = await openPremium();
+  await press('Restore');
+  await expectText('This store account has no subscription to restore.');
+  store.outcome = 'isCancelled';
+  await press('Buy');
+  await expectText('Purchase cancelled. You were not charged.');
+  store.outcome = 'fails';
+  await press('Buy');
+  await expectText(/^The store refused/);
+
+  store.outcome = 'succeeds';
+  faults.failure = 'unreachable';
+  await press('Buy');
+  await expectText(/^This needs a connection/);
+  expect([await billing.restore(), await isPremium()]).toEqual([null, false]);
+});
+
+test('without a price there is nothing to buy, until the store answers', async () => {
+  const { openPremium, billing } = await setUp();
+  jest.spyOn(billing, 'getProduct').mockRejectedValueOnce(new Error('No store'));
+  await openPremium();
+  await expectText('The store could not be reached');
+  expect(screen.getByRole('button', { name: 'Buy' })).toBeDisabled();
+  await press('Try again');
+  await expectText('£19.99 a year');
+});
+
+test('a player sees that a manager buys it', async () => {
+  const { openPremium, player } = await setUp();
+  await openPremium({ person: player });
+  await expectText('A manager buys Premium');
+  expect(screen.queryByRole('button', { name: /Buy|Restore/ })).toBeNull();
+});
+
+test('a build with no Billing says that purchases are unavailable', async () => {
+  await (await setUp()).openPremium({ billing: undefined });
+  await expectText('Purchases are unavailable');
+  expect(screen.queryByRole('button', { name: /Buy|Restore/ })).toBeNull();
+});
+
+test('a subscription that serves another team moves only when its buyer says so', async () => {
+  const { openPremium, manager, team, billing, isPremium } = await setUp();
+  const other = await manager.call('POST', '/teams', { ...team, id: undefined, name: 'Sunday FC' });
+  await manager.call(
+    'POST',
+    `/teams/${other.id}/entitlement`,
+    await billing.purchase(manager.user.id),
+  );
+  await openPremium();
+  await press('Buy');
+  await expectText(/already serves Sunday FC/);
+  expect([await isPremium(other.id), await isPremium()]).toEqual([true, false]);
+  await press('Move Premium');
+  await expectText('Thursday FC has Premium.');
+  expect([await isPremium(other.id), await isPremium()]).toEqual([false, true]);
+});
+
+test('a payment is found after the app was killed under the store’s sheet', async () => {
+  const { openPremium, backend, billing, isPremium } = await setUp();
+  const purchase = userId => billing.purchase(userId).then(() => new Promise(() => {}));
+  const { device } = await openPremium({ billing: { ...billing, purchase } });
+  await press('Buy');
+  await waitFor(async () => expect(await billing.restore()).not.toBeNull());
+  screen.unmount();
+  expect(await isPremium()).toBe(false);
+
+  await showApp(backend, { device, billing });
+  await expectText('Thursday FC has Premium.');
+  expect(await isPremium()).toBe(true);
+});
