@@ -1,7 +1,7 @@
 import type { Sport } from '@turnout/core/model/sports';
 
 export type DemoTeam = {
-  team: { name: string; sport: Sport; color?: string };
+  team: { name: string; sport: Sport; color?: string; paymentNote?: string };
   /** Sunday is 0. */
   weekday: number;
   time: string;
@@ -15,7 +15,7 @@ export type DemoTeam = {
 
 export const DEMO_TEAMS: DemoTeam[] = [
   {
-    team: { name: 'Thursday FC', sport: 'soccer' },
+    team: { name: 'Thursday FC', sport: 'soccer', paymentNote: 'Cash or transfer to Ana' },
     weekday: 4,
     time: '20:00',
     weeksPlayed: 52,

@@ -1,3 +1,4 @@
+import type { Expense } from '@turnout/core/model/expense';
 import type { Match, PlayerStat } from '@turnout/core/model/match';
 import type { Team } from '@turnout/core/model/team';
 import { addDaysToDate, dateOf, instantOf } from '@turnout/core/time/zone';
@@ -36,7 +37,8 @@ export async function seedSeason(manager: ApiUser, team: Team, demo: DemoTeam, s
   const below = seededRandom(demo.weekday);
   const tomorrow = addDaysToDate(dateOf(new Date().toISOString(), team.timeZone), 1);
   const nextDate = addDaysToDate(tomorrow, (demo.weekday - new Date(tomorrow).getUTCDay() + 7) % 7);
-  const spend = (expense: object) => manager.call('POST', `/teams/${team.id}/expenses`, expense);
+  const spend = (expense: object) =>
+    manager.call<Expense>('POST', `/teams/${team.id}/expenses`, expense);
 
   for (let week = -demo.weeksPlayed; week < WEEKS_AHEAD; week++) {
     if (week < -5 && below(3) === 0) continue;
@@ -63,14 +65,24 @@ export async function seedSeason(manager: ApiUser, team: Team, demo: DemoTeam, s
     const going = squad.filter((_, index) => index === 0 || below(7) > 0);
     await answer('going', going);
     await manager.call('POST', `/matches/${match.id}/result`, drawResult(demo, going, below));
-    if (week % 4 === -1)
-      await spend({
-        description: 'Pitch hire',
-        amount: '86.40',
-        category: 'field',
-        date,
-        matchId: match.id,
-      });
+    const pitchHire = {
+      description: 'Pitch hire',
+      amount: '86.40',
+      category: 'field',
+      date,
+      matchId: match.id,
+    };
+    if (week < -1 && week % 4 === -1) await spend(pitchHire);
+    if (week === -1) {
+      // The player is among those who have yet to pay.
+      const { id } = await spend({ ...pitchHire, splitAmong: [...going, squad[1]] });
+      for (const membershipId of going.filter(each => !squad.slice(1, 4).includes(each))) {
+        await manager.call('PUT', `/teams/${team.id}/expenses/${id}/payment`, {
+          membershipId,
+          paid: true,
+        });
+      }
+    }
     if (week % 10 === -1)
       await spend({ description: 'Referee', amount: '35.00', category: 'referee', date });
     if (week % 25 === -3)

@@ -28,7 +28,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             key={name}
             role="tab"
             aria-selected={isOpen}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => navigation.navigate(name, state.routes[index]?.params)}
             style={styles.tab}
           >
             <Icon name={isOpen ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
