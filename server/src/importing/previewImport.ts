@@ -1,4 +1,9 @@
-import type { ColumnChoices, ImportAnswers, ImportPreview } from '@turnout/core/imports/preview';
+import {
+  areEnough,
+  type ColumnChoices,
+  type ImportAnswers,
+  type ImportPreview,
+} from '@turnout/core/imports/preview';
 import type { Match } from '@turnout/core/model/match';
 import type { Team } from '@turnout/core/model/team';
 import { refuse } from '@turnout/core/refusal';
@@ -31,6 +36,7 @@ type Destination = {
 const NOTHING_YET: ImportPreview = {
   teamNames: [],
   teamName: null,
+  competitions: [],
   questions: [],
   matches: [],
   updates: [],
@@ -40,13 +46,11 @@ const NOTHING_YET: ImportPreview = {
   columns: {},
 };
 
-const namesTeams = ({ layout }: Table) =>
-  'away' in layout || 'opponent' in layout || 'title' in layout;
-
 function chooseSheet(sheets: Sheet[], { ask }: Interview): Sheet | undefined {
   if (sheets.length === 1) return sheets[0];
   const dated = sheets.flatMap(sheet => findTable(sheet, {}) ?? []);
-  const names = (dated.some(namesTeams) ? dated.filter(namesTeams) : dated).map(({ name }) => name);
+  const schedules = dated.filter(({ layout }) => areEnough(layout));
+  const names = (schedules.length > 0 ? schedules : dated).map(({ name }) => name);
   if (names.length === 0) refuse('schedule_without_dates');
   const chosen = names.length === 1 ? names[0] : ask('sheet', names);
   if (chosen === undefined) return undefined;
@@ -82,7 +86,7 @@ export async function previewImport(
   const teamNames = teams.map(({ name }) => name);
   const reading = { ...NOTHING_YET, ...describeColumns(table), teamNames };
 
-  if (!('date' in table.layout) || (needsOurName && teams.length === 0)) {
+  if (!areEnough(table.layout) || (needsOurName && teams.length === 0)) {
     // With kick-off times or with no headers, it may well be a schedule that we cannot make out.
     const mayBeSchedule = moments.some(({ clock }) => clock) || !table.headers.some(Boolean);
     if (table.headers.length < 2 || !(columns || mayBeSchedule)) refuse('schedule_without_teams');
@@ -93,8 +97,12 @@ export async function previewImport(
   if (!us && needsOurName)
     return { ...reading, questions: [{ id: 'teamName', options: teamNames, example: '' }] };
 
-  const rows = ourRows(table, matchups, teams, us);
+  const all = ourRows(table, matchups, teams, us);
+  const competitions = [...new Set(all.flatMap(row => (row.flaw ? [] : row.competition || [])))];
+  const rows = answers.competition
+    ? all.filter(row => row.competition === answers.competition)
+    : all;
   const { fixtures, skipped } = readFixtures(rows, moments, { ...team, now, interview });
   const changes = compare(fixtures, calendar, team.timeZone);
-  return { ...reading, ...changes, teamName: us?.name ?? null, skipped, questions };
+  return { ...reading, ...changes, teamName: us?.name ?? null, competitions, skipped, questions };
 }

@@ -23,6 +23,7 @@ export const COLUMN_ROLES = [
   'teamScore',
   'opponentScore',
   'outcome',
+  'competition',
   'eventType',
   'weekday',
   'timeZone',
@@ -33,6 +34,12 @@ export type ColumnRole = (typeof COLUMN_ROLES)[number];
 /** The column that plays each role, counted from 0. Null says that none does. */
 export const columnChoices = z.partialRecord(z.enum(COLUMN_ROLES), z.int().min(0).nullable());
 export type ColumnChoices = z.infer<typeof columnChoices>;
+
+/** Whether the columns give a date, and either both teams or the opponent. */
+export function areEnough(columns: ColumnChoices): boolean {
+  const has = (role: ColumnRole) => typeof columns[role] === 'number';
+  return has('date') && ((has('home') && has('away')) || has('opponent') || has('title'));
+}
 
 export const importAnswers = z
   .strictObject({
@@ -47,6 +54,7 @@ export const importAnswers = z
     timeZone: z.string().refine(isTimeZone, problem('timeZone')),
     scoreOrder: z.enum(['oursFirst', 'homeFirst']),
     goalless: z.enum(['unplayed', 'draws']),
+    competition: z.string().describe('Leaves out the rows of every other competition'),
   })
   .partial();
 export type ImportAnswers = z.infer<typeof importAnswers>;
@@ -105,6 +113,7 @@ export type SkipReason = SkippedRow['reason'];
 export const importPreview = z.object({
   teamNames: z.array(z.string()).describe('The teams in the file, the likeliest to be ours first'),
   teamName: z.string().nullable().describe('The one that was read as ours'),
+  competitions: z.array(z.string()).describe('Those that our rows name'),
   questions: z.array(question).describe('The preview is final once there are none'),
   matches: z.array(importedMatch).describe('Those that the calendar does not have yet'),
   updates: z.array(matchUpdate),

@@ -21,6 +21,7 @@ export type OurRow = {
   opponent: string;
   side?: Side;
   venueName: string;
+  competition: string;
   importId?: string;
   status?: Status;
   score?: { figures: Score; first?: 'ours' | 'theirs' | 'home'; outcome?: 'win' | 'loss' };
@@ -61,6 +62,7 @@ function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
     opponent: shortened(opponent ?? '', 60),
     side: ourSide ?? (firstSide && place === 1 ? otherSide(firstSide) : firstSide),
     venueName: venueOf(table, row),
+    competition: cell('competition'),
     importId: isBlank(cell('id')) ? undefined : shortened(cell('id'), 200),
     status: readStatus(...row.cells, ...ticked),
     score: score && {

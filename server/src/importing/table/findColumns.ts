@@ -5,7 +5,6 @@ import { readClock, readTime } from '../cells/clock';
 import { readDate } from '../cells/date';
 import { readOutcome, readScore } from '../cells/score';
 import { isNo, isYes, readSide } from '../cells/side';
-import { readTitle } from '../cells/title';
 import { isLabel, isOtherEvent } from '../cells/words';
 import type { Row } from '../files/sheet';
 import { startCasting, type Casting, type Layout } from './casting';
@@ -15,8 +14,11 @@ import {
   hasLetters,
   isFigure,
   isName,
+  isTitle,
   namedTeamColumns,
+  opponentBesideSide,
   scoreColumnsBeside,
+  tellsSides,
   unnamedTeamColumns,
 } from './teamColumns';
 
@@ -52,36 +54,23 @@ function castKickOff({ byHeader, byCells, columnOf }: Casting) {
     byCells('time', cell => (readClock(cell)?.minute ?? 1) % 5 === 0, mayBeKickOff);
 }
 
-function castTeams({ byHeader, byCells, castPair, has, cast, columnOf }: Casting) {
-  const isTitle = (cell: string) => readTitle(cell).cuts.some(([, second]) => hasLetters(second));
-  const isNoVenue = ({ header }: Column) => headerRank(header, 'venue') < 0;
+function castTeams({ byHeader, byCells, castPair, has, cast }: Casting) {
   const isOpen = () => !has('home', 'away', 'opponent', 'title');
-
   if (isOpen()) castPair(['home', 'away'], namedTeamColumns);
   if (isOpen()) byHeader('opponent', isName);
   if (isOpen()) byHeader('title', isTitle, 0.1);
+  if (isOpen()) cast('opponent', opponentBesideSide);
   if (isOpen()) castPair(['home', 'away'], unnamedTeamColumns);
-  if (isOpen()) byCells('title', isTitle, isNoVenue, 0.6);
+  if (isOpen()) byCells('title', isTitle, ({ header }) => headerRank(header, 'venue') < 0, 0.6);
+
   if (has('home', 'away')) {
     byHeader('home', hasLetters);
     byHeader('away', hasLetters);
-    return;
+  } else {
+    byHeader('side', cell => readSide(cell) || isYes(cell) || isNo(cell));
+    cast('side', free => free.find(tellsSides));
+    if (has('opponent')) byHeader('team', isName);
   }
-
-  byHeader('side', cell => readSide(cell) || isYes(cell) || isNo(cell));
-  // One letter all the way down is more likely a group or a league.
-  const tellsSides = ({ header, values }: Column) =>
-    headerRank(header, 'outcome') < 0 &&
-    headerRank(header, 'eventType') < 0 &&
-    (new Set(values.map(readSide).filter(Boolean)).size > 1 ||
-      values.every(cell => !/^\w$/.test(cell)));
-  byCells('side', readSide, tellsSides);
-  const side = columnOf('side');
-  if (side && isOpen())
-    cast('opponent', free =>
-      free.find(each => Math.abs(each.index - side.index) === 1 && holds(each, isName)),
-    );
-  if (has('opponent')) byHeader('team', isName);
 }
 
 function castScores({ byHeader, byCells, castPair, has, layout: { home, away } }: Casting) {
@@ -101,6 +90,7 @@ function castDetails({ byHeader, byCells, cast, layout: { away, opponent, title 
   byHeader('venue', hasLetters);
   byHeader('pitch', Boolean);
   byHeader('eventType', hasLetters);
+  byHeader('competition', Boolean);
   const teams = away ?? opponent ?? title ?? Infinity;
   const isPlace = (cell: string) => isName(cell) && !isLabel(cell) && !isOtherEvent(cell);
   byCells('venue', isPlace, column => hasNoHeader(column) && column.index > teams);

@@ -30,6 +30,8 @@ const RESULT = 'results? res resultado resultat ergebnis endstand risultato ris 
 const SCORE = `scored? scores goals? points pts runs placar gols golos pontos marcador goles puntos buts
   tore punkte punteggio gol reti punti doelpunten stand skor skoru`;
 const SETS = 'sets? satze satzpunkte';
+const COMPETITION = `competition comp league division tournament competicao campeonato competicion liga
+  championnat poule wettbewerb staffel spielklasse campionato competitie lig`;
 const FINAL = 'final fulltime ft end eind';
 const NUMBER = 'id uid number no nr num n code ref numero codigo nummer kennung codice kodu';
 const FIRST = '1 a one';
@@ -85,6 +87,10 @@ const HEADERS: Record<ColumnRole, RegExp[]> = {
     about('ga gc pa against them conceded opp'),
   ],
   outcome: [about(`${RESULT} outcome wl wld wdl wlt`)],
+  competition: [
+    about('agegroup category categoria categorie mannschaftsart msart altersklasse kategori'),
+    about(COMPETITION, NAME),
+  ],
   eventType: [about('type kind activity tipo typ art soort tur', MATCH, 'event evento termin')],
   weekday: [about(DAY, 'week wochen semana semaine')],
   timeZone: [

@@ -1,8 +1,11 @@
 import { nameKey } from '@turnout/core/imports/spelling';
 
+import { readWeekdays } from '../cells/calendarNames';
 import { readClock } from '../cells/clock';
+import { readDate } from '../cells/date';
 import { readFigure, readScore } from '../cells/score';
 import { isNo, isYes, readSide } from '../cells/side';
+import { readTitle } from '../cells/title';
 import { holds, namedAs, type Column } from './column';
 import { headerRank, isUnnamed } from './headers';
 
@@ -14,6 +17,34 @@ export const hasLetters = (cell: string) => /\p{L}/u.test(cell) && !/^https?:/.t
 
 export const isName = (cell: string) =>
   hasLetters(cell) && ![readSide, readScore, readClock, isYes, isNo].some(test => test(cell));
+
+export const isTitle = (cell: string) =>
+  readTitle(cell).cuts.some(([, second]) => hasLetters(second));
+
+const mayHoldTeams = (column: Column) =>
+  headerRank(column.header, 'venue') < 0 &&
+  holds(column, isName, 0.8) &&
+  !holds(column, cell => readDate(cell) ?? readWeekdays(cell));
+
+/** One letter all the way down is more likely a group or a league. */
+export function tellsSides(column: Column): boolean {
+  const { header, values } = column;
+  if (headerRank(header, 'outcome') >= 0 || headerRank(header, 'eventType') >= 0) return false;
+  const hasBoth = new Set(values.map(readSide).filter(Boolean)).size > 1;
+  return holds(column, readSide, 0.7) && (hasBoth || !values.some(cell => /^\w$/.test(cell)));
+}
+
+export function opponentBesideSide(columns: Column[]): Column | undefined {
+  const side = columns.find(column => tellsSides(column) && new Set(column.values).size > 1);
+  const beside = columns.find(
+    column => side && Math.abs(column.index - side.index) === 1 && mayHoldTeams(column),
+  );
+  if (!beside || holds(beside, isTitle)) return undefined;
+  const isOneOfTwo = columns.some(
+    other => Math.abs(other.index - beside.index) === 1 && playEachOther([beside, other]),
+  );
+  return isOneOfTwo ? undefined : beside;
+}
 
 const pairsOf = (homes: Column[], aways: Column[]) =>
   homes.flatMap(home => aways.filter(away => away !== home).map((away): Pair => [home, away]));
@@ -36,7 +67,7 @@ export function namedTeamColumns(columns: Column[]): Pair | undefined {
 
 /** The names on either side of a column of "vs" or "@", or else the first two that play each other. */
 export function unnamedTeamColumns(columns: Column[]): Pair | undefined {
-  const names = columns.filter(column => holds(column, isName, 0.8)).slice(0, 10);
+  const names = columns.filter(mayHoldTeams).slice(0, 10);
   const around = (marks: RegExp): Pair | undefined => {
     const middle = columns.find(
       ({ cells }) =>

@@ -1,0 +1,47 @@
+import type { ImportedMatch } from '@turnout/core/imports/preview';
+import { outcomeOf } from '@turnout/core/model/match';
+import { Row } from '@ui/shared/components/Row';
+import { Stack } from '@ui/shared/components/Stack';
+import { Text } from '@ui/shared/components/Text';
+import { useFormats } from '@ui/shared/i18n/useFormats';
+import { OutcomeBadge } from '@ui/shared/team/OutcomeBadge';
+import { useTranslation } from 'react-i18next';
+
+import type { Decision } from '../plan';
+import { Tick } from './Tick';
+
+function Result({ teamScore, opponentScore }: ImportedMatch) {
+  if (teamScore === undefined || opponentScore === undefined) return null;
+  return (
+    <Stack gap="xs" align="center">
+      <Text variant="row">{`${teamScore}–${opponentScore}`}</Text>
+      <OutcomeBadge outcome={outcomeOf({ teamScore, opponentScore })} />
+    </Stack>
+  );
+}
+
+/** Without a `decision` there is nothing to tick. */
+type FixtureRowProps = {
+  match: ImportedMatch;
+  decision?: Decision;
+  onDecide(decision: Decision): void;
+};
+
+export function FixtureRow({ match, decision, onDecide }: FixtureRowProps) {
+  const { t } = useTranslation('terms');
+  const formats = useFormats();
+  const { opponent, startsAt, isHome, venueName } = match;
+  const when = `${formats.weekday(startsAt)} ${formats.date(startsAt)} · ${formats.time(startsAt)}`;
+  const where = [t(isHome ? 'side.home' : 'side.away'), venueName].filter(Boolean).join(' · ');
+  const row = { title: opponent, detail: `${when}\n${where}`, trailing: <Result {...match} /> };
+  if (!decision) return <Row {...row} />;
+  return (
+    <Row
+      {...row}
+      role="checkbox"
+      aria-checked={decision.isTaken}
+      leading={<Tick isOn={decision.isTaken} />}
+      onPress={() => onDecide({ ...decision, isTaken: !decision.isTaken })}
+    />
+  );
+}

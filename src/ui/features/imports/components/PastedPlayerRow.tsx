@@ -1,0 +1,37 @@
+import type { PastedPlayer } from '@turnout/core/imports/pastedRoster';
+import { Row } from '@ui/shared/components/Row';
+import { Avatar } from '@ui/shared/team/Avatar';
+import { useTranslation } from 'react-i18next';
+
+import { Tick } from './Tick';
+
+type PastedPlayerRowProps = Omit<PastedPlayer, 'key'> & {
+  isTaken: boolean;
+  onTick(isTaken: boolean): void;
+};
+
+export function PastedPlayerRow({
+  playerName,
+  shirtNumber,
+  standing,
+  isTaken,
+  onTick,
+}: PastedPlayerRowProps) {
+  const { t } = useTranslation('imports');
+  const row = {
+    title: playerName,
+    value: shirtNumber === null ? undefined : t('roster.shirt', { number: shirtNumber }),
+    detail: standing === 'new' ? undefined : t(`roster.standing.${standing}`),
+    leading: <Avatar player={{ playerName, photoUrl: null }} />,
+  };
+  if (standing === 'member') return <Row {...row} />;
+  return (
+    <Row
+      {...row}
+      role="checkbox"
+      aria-checked={isTaken}
+      trailing={<Tick isOn={isTaken} />}
+      onPress={() => onTick(!isTaken)}
+    />
+  );
+}
