@@ -1,5 +1,6 @@
 import type { Draft } from '@data/sync/writer';
 import type { ImportedMatch, ImportPreview, MatchUpdate } from '@turnout/core/imports/preview';
+import { changedFields } from '@ui/shared/forms/changedFields';
 
 /** What the manager wants done with a match of the preview. */
 export type Decision = { isTaken: boolean; isAnotherMatch: boolean };
@@ -25,13 +26,11 @@ function resultDrafts(id: string, { teamScore, opponentScore }: ImportedMatch): 
 function updateDrafts({ kind, matchId: id, was, match }: MatchUpdate): Draft[] {
   if (kind === 'cancel') return [{ kind: 'cancelMatch', id, body: {} }];
   const { opponent, startsAt, isHome, venueName } = match;
+  const changes = changedFields(was, { opponent, startsAt, isHome, venueName });
   const body = {
-    ...(opponent !== was.opponent && { opponent }),
-    ...(startsAt !== was.startsAt && { startsAt }),
-    ...(isHome !== was.isHome && { isHome }),
-    ...(venueName !== was.venueName && { venueName }),
+    ...changes,
     // The old pin would lead to the old venue.
-    ...(venueName !== was.venueName && was.venueName && { lat: null, lng: null, mapUrl: null }),
+    ...(changes?.venueName && was.venueName && { lat: null, lng: null, mapUrl: null }),
     ...(match.importId && { importId: match.importId }),
   };
   const edit: Draft[] = Object.keys(body).length > 0 ? [{ kind: 'editMatch', id, body }] : [];

@@ -30,7 +30,8 @@ export function useBatchedSave(onSaved: () => void) {
 
   async function run(groups: Draft[][], saved: number) {
     if (job.current.isRunning) return;
-    const work = (job.current = { groups, saved, isRunning: true });
+    const work = { groups, saved, isRunning: true };
+    job.current = work;
     const total = groups.length;
     let isOnline = true;
     try {
