@@ -1,0 +1,60 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
+import { setUpTeam, signUp } from '../../../../../test/support/people';
+import { showApp } from '../../../../../test/support/showApp';
+
+const tap = async name => fireEvent.press(await screen.findByRole('button', { name }));
+
+test('shows a skeleton, and no empty state, until the teams are known', async () => {
+  const backend = createFakeBackend();
+  await showApp(
+    { ...backend, send: () => new Promise(() => {}) },
+    { person: await signUp(backend) },
+  );
+
+  expect(await screen.findByText('Your teams')).toBeOnTheScreen();
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(screen.queryByText('Running a team?')).toBeNull();
+});
+
+test('says so when it is offline with nothing cached, and lists the teams once it can', async () => {
+  const backend = createFakeBackend();
+  const { player } = await setUpTeam(backend);
+  const { faults } = await showApp(backend, { person: player, faults: { failure: 'unreachable' } });
+  await screen.findByText('Your teams could not be loaded');
+
+  faults.failure = 'none';
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  fireEvent.press(await screen.findByText('Soccer · 2 players · Player'));
+  expect(await screen.findByText('No upcoming match')).toBeOnTheScreen();
+});
+
+test('a create whose reply was lost makes one team, with what was last typed', async () => {
+  const backend = createFakeBackend();
+  const person = await signUp(backend);
+  const { faults } = await showApp(backend, { person });
+  await tap('Create team');
+  fireEvent.changeText(await screen.findByLabelText('Team name'), 'Thursday');
+  faults.failure = 'lostReply';
+  await tap('Create team');
+  await screen.findByText(/This needs a connection/);
+
+  faults.failure = 'none';
+  fireEvent.changeText(screen.getByLabelText('Team name'), 'Thursday FC');
+  await tap('Create team');
+  await screen.findByText('No upcoming match');
+  expect((await person.call('GET', '/teams')).items).toMatchObject([{ name: 'Thursday FC' }]);
+});
+
+test('a pasted invitation gives its code', async () => {
+  const backend = createFakeBackend();
+  await showApp(backend, { person: await signUp(backend) });
+  await tap('Join team');
+  const code = await screen.findByLabelText('Invite code');
+  fireEvent.changeText(
+    code,
+    `Join us on Turnout: ${backend.address}/join/K7PQXM\nOr enter the code.`,
+  );
+  expect(await screen.findByDisplayValue('K7PQXM')).toBeOnTheScreen();
+});
