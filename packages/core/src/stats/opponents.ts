@@ -1,15 +1,7 @@
 import type { FinishedMatch, Match } from '../model/match';
 import type { TeamState } from '../model/teamState';
-import { remembered } from '../remembered';
+import { plainName } from '../plainName';
 import { finishedMatches } from './record';
-
-// Upper case, as it also brings ı and i, and ß and ss, together.
-const plainName = remembered((name: string) =>
-  name
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s.'’-]/g, '')
-    .toUpperCase(),
-);
 
 /** The finished matches against one opponent, whatever its case, accents and spacing. Newest first. */
 export function meetingsWith(

@@ -4,8 +4,8 @@ import { TextInput } from 'react-native';
 
 import { RoundButton } from '../components/RoundButton';
 import { Stack } from '../components/Stack';
-import { themedStyles } from '../theme/theme';
-import { FONTS, TOUCH_SIZE, TYPE } from '../theme/tokens';
+import { themedStyles, useScheme } from '../theme/theme';
+import { FONTS, RADIUS, TOUCH_SIZE, TYPE } from '../theme/tokens';
 
 type StepperProps = {
   label: string;
@@ -21,6 +21,7 @@ type StepperProps = {
 export function Stepper({ label, value, onChange, min = 0, max, isLarge }: StepperProps) {
   const { t } = useTranslation('common');
   const styles = useStyles();
+  const scheme = useScheme();
   const [isBlank, setIsBlank] = useState(false);
 
   function change(next: number | undefined) {
@@ -39,6 +40,7 @@ export function Stepper({ label, value, onChange, min = 0, max, isLarge }: Stepp
       <TextInput
         aria-label={label}
         inputMode="numeric"
+        keyboardAppearance={scheme}
         selectTextOnFocus
         maxLength={3}
         maxFontSizeMultiplier={isLarge ? 1 : 1.1}
@@ -66,6 +68,9 @@ const useStyles = themedStyles(palette => ({
     width: TOUCH_SIZE,
     height: TOUCH_SIZE,
     padding: 0,
+    borderRadius: RADIUS.control,
+    outlineColor: palette.accent,
+    outlineOffset: -3,
     fontFamily: FONTS.display,
     fontSize: TYPE.figure.fontSize,
     textAlign: 'center',

@@ -2,6 +2,7 @@ import type { Expense, expenseFields } from '@turnout/core/model/expense';
 import { toCents } from '@turnout/core/money/cents';
 import { payersOf } from '@turnout/core/money/shares';
 import { yearOf } from '@turnout/core/time/zone';
+import { changedFields } from '@ui/shared/forms/changedFields';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useQueue, useTable } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
@@ -12,14 +13,15 @@ import type { z } from 'zod';
 
 type Entered = z.output<typeof expenseFields> & { splitAmong: string[] };
 
-function changesTo(opened: Expense, { splitAmong, ...fields }: Entered): Partial<Entered> {
-  const changed = Object.entries(fields).filter(
-    ([name, value]) => value !== opened[name as keyof typeof fields],
-  );
+function changesTo(
+  opened: Expense,
+  { splitAmong, ...fields }: Entered,
+): Partial<Entered> | undefined {
+  const changed = changedFields(opened, fields);
   const isSplitAsBefore =
     splitAmong.length === opened.shares.length &&
     opened.shares.every(share => splitAmong.includes(share.membershipId));
-  return { ...Object.fromEntries(changed), ...(!isSplitAsBefore && { splitAmong }) };
+  return isSplitAsBefore ? changed : { ...changed, splitAmong };
 }
 
 /** Queues a new or edited expense, and leaves the editor for the screen that shows it. */
@@ -69,8 +71,8 @@ export function useSaveExpense({
       return;
     }
     const body = changesTo(opened, entered);
-    if (body.splitAmong && !(await mayDropPayers(before ?? opened, body.splitAmong))) return;
-    if (Object.keys(body).length > 0) await queue({ kind: 'editExpense', id: opened.id, body });
+    if (body?.splitAmong && !(await mayDropPayers(before ?? opened, body.splitAmong))) return;
+    if (body) await queue({ kind: 'editExpense', id: opened.id, body });
     onSaved();
     navigation.goBack();
   };

@@ -31,7 +31,7 @@ export function ResultNeeded() {
           <Button
             grow
             kind="secondary"
-            label={t('moreNeeded', { count: earlier.length })}
+            label={t('moreMissing', { count: earlier.length })}
             onPress={() => navigate('History')}
           />
         )}

@@ -11,7 +11,7 @@ import { RecordSummary } from '@ui/shared/team/RecordSummary';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-export function RecordAgainst({ match: { opponent } }: { match: Match }) {
+export function RecordAgainst({ match: { id, opponent } }: { match: Match }) {
   const { t } = useTranslation(['results', 'terms']);
   const team = useTeam();
   const matches = useTable('matches');
@@ -19,7 +19,8 @@ export function RecordAgainst({ match: { opponent } }: { match: Match }) {
     () => meetingsWith({ team, matches }, opponent),
     [team, matches, opponent],
   );
-  if (meetings.length === 0) return null;
+  // A first meeting's record would only repeat its score.
+  if (meetings.every(meeting => meeting.id === id)) return null;
   return (
     <Section title={t('recordAgainst', { opponent })}>
       <Card>

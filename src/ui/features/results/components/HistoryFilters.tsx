@@ -1,8 +1,10 @@
+import { Icon } from '@ui/shared/components/Icon';
 import { Pill } from '@ui/shared/components/Pill';
 import { Stack } from '@ui/shared/components/Stack';
 import { TextField } from '@ui/shared/forms/TextField';
+import { SPACE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { HistoryFilter } from '../hooks/useHistory';
 
@@ -24,6 +26,11 @@ export function HistoryFilters({ years, value, onChange }: HistoryFiltersProps) 
         enterKeyHint="search"
         autoCorrect={false}
         clearButtonMode="while-editing"
+        trailing={
+          <View style={styles.magnifier}>
+            <Icon name="magnify" tone="secondary" />
+          </View>
+        }
       />
       {years.length > 1 && (
         <ScrollView
@@ -46,3 +53,5 @@ export function HistoryFilters({ years, value, onChange }: HistoryFiltersProps) 
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ magnifier: { alignSelf: 'center', paddingRight: SPACE.md } });

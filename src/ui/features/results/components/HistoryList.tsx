@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryItem } from '../hooks/useHistory';
+import { useRoomForPictures } from '../hooks/useRoomForPictures';
 import { PastMatchRow } from './PastMatchRow';
 
 function YearHeading({ year, record }: HistoryItem & { kind: 'year' }) {
@@ -26,12 +27,12 @@ function YearHeading({ year, record }: HistoryItem & { kind: 'year' }) {
   );
 }
 
-function renderItem({ item }: { item: HistoryItem }) {
+function Line({ item, hasPicture }: { item: HistoryItem; hasPicture: boolean }) {
   if (item.kind === 'year') return <YearHeading {...item} />;
   return (
     <View style={item.isLast && styles.last}>
       <GroupCell isFirst={item.isFirst} isLast={item.isLast}>
-        <PastMatchRow match={item.match} />
+        <PastMatchRow match={item.match} hasPicture={hasPicture} />
       </GroupCell>
     </View>
   );
@@ -39,17 +40,20 @@ function renderItem({ item }: { item: HistoryItem }) {
 
 /** The child stands in for an empty list. */
 export function HistoryList({ items, children }: { items: HistoryItem[]; children: ReactElement }) {
+  const { hasPicture, onLayout } = useRoomForPictures();
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={item => (item.kind === 'year' ? String(item.year) : item.match.id)}
-      getItemType={item => item.kind}
-      ListEmptyComponent={children}
-      keyboardShouldPersistTaps="handled"
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <Stack grow onLayout={onLayout}>
+      <FlashList
+        data={items}
+        renderItem={({ item }) => <Line item={item} hasPicture={hasPicture} />}
+        keyExtractor={item => (item.kind === 'year' ? String(item.year) : item.match.id)}
+        getItemType={item => item.kind}
+        ListEmptyComponent={children}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </Stack>
   );
 }
 

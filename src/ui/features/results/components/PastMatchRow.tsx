@@ -4,6 +4,7 @@ import { Row } from '@ui/shared/components/Row';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { useFormats } from '@ui/shared/i18n/useFormats';
+import { PHASE_TONES } from '@ui/shared/match/looks';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { Crest } from '@ui/shared/team/Crest';
 import { OutcomeBadge } from '@ui/shared/team/OutcomeBadge';
@@ -11,8 +12,10 @@ import { useTranslation } from 'react-i18next';
 
 function Ending({ match }: { match: Match }) {
   const { t } = useTranslation('terms');
-  if (match.status === 'cancelled') return <Chip label={t('phase.cancelled')} />;
-  if (!isFinished(match)) return <Chip tone="warning" label={t('phase.resultNeeded')} />;
+  if (!isFinished(match)) {
+    const phase = match.status === 'cancelled' ? 'cancelled' : 'resultNeeded';
+    return <Chip tone={PHASE_TONES[phase]} label={t(`phase.${phase}`)} />;
+  }
   return (
     <Stack row gap="sm">
       <Text variant="figure">{`${match.teamScore}–${match.opponentScore}`}</Text>
@@ -21,13 +24,13 @@ function Ending({ match }: { match: Match }) {
   );
 }
 
-export function PastMatchRow({ match }: { match: Match }) {
+export function PastMatchRow({ match, hasPicture }: { match: Match; hasPicture: boolean }) {
   const { t } = useTranslation('terms');
   const { navigate } = useNavigator();
   const formats = useFormats();
   return (
     <Row
-      leading={<Crest side={{ name: match.opponent }} size={34} />}
+      leading={hasPicture && <Crest side={{ name: match.opponent }} size={34} />}
       title={match.opponent}
       detail={`${formats.day(match.startsAt)} · ${t(match.isHome ? 'side.home' : 'side.away')}`}
       trailing={<Ending match={match} />}

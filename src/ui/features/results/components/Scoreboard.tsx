@@ -43,8 +43,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: 0,
-    paddingVertical: SPACE.md,
+    padding: SPACE.md,
   },
-  name: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.sm },
+  name: { flexGrow: 1, alignSelf: 'stretch', marginHorizontal: -SPACE.sm },
 });

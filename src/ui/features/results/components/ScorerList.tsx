@@ -9,10 +9,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ResultForm } from '../hooks/useResultForm';
+import { useRoomForPictures } from '../hooks/useRoomForPictures';
 import { ScorerRow, type EnteredFigure } from './ScorerRow';
-
-// Any narrower, and a picture would leave no room for the name beside the stepper.
-const WIDTH_FOR_AVATARS = 340;
 
 export function ScorerList({
   control,
@@ -22,13 +20,10 @@ export function ScorerList({
   const { playerUnit } = SPORT_TRAITS[useTeam().sport];
   const [figure, setFigure] = useState<EnteredFigure>('goals');
   const [shown, setShown] = useState(sheet.expected);
-  const [hasAvatar, setHasAvatar] = useState(true);
+  const { hasPicture, onLayout } = useRoomForPictures();
   const hidden = sheet.players.length - shown;
   return (
-    <Stack
-      gap="md"
-      onLayout={event => setHasAvatar(event.nativeEvent.layout.width >= WIDTH_FOR_AVATARS)}
-    >
+    <Stack gap="md" onLayout={onLayout}>
       <Segments<EnteredFigure>
         label={t('figureToEnter')}
         options={[
@@ -42,7 +37,7 @@ export function ScorerList({
         {sheet.players.slice(0, shown).map((player, index) => (
           <ScorerRow
             key={player.id}
-            {...{ control, player, index, figure, playerUnit, hasAvatar }}
+            {...{ control, player, index, figure, playerUnit, hasPicture }}
           />
         ))}
         {hidden > 0 && (

@@ -15,7 +15,7 @@ type ScorerRowProps = Pick<ResultForm, 'control'> & {
   index: number;
   figure: EnteredFigure;
   playerUnit: 'goals' | 'points';
-  hasAvatar: boolean;
+  hasPicture: boolean;
 };
 
 /** Steps one of a player's two figures, and names the other under the player. */
@@ -25,7 +25,7 @@ export function ScorerRow({
   index,
   figure,
   playerUnit,
-  hasAvatar,
+  hasPicture,
 }: ScorerRowProps) {
   const { t } = useTranslation(['results', 'terms']);
   const { value: stat, onChange } = useController({ control, name: `playerStats.${index}` }).field;
@@ -40,7 +40,7 @@ export function ScorerRow({
     <Row
       title={player.playerName}
       detail={details.filter(Boolean).join(' · ')}
-      leading={hasAvatar && <Avatar player={player} />}
+      leading={hasPicture && <Avatar player={player} />}
       trailing={
         <Stepper
           key={figure}

@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 export function useResultForm(match: Match) {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'sharing']);
   const { confirm } = useDialogs();
   const { clock } = useRuntime();
   const navigation = useNavigator();
@@ -45,7 +45,11 @@ export function useResultForm(match: Match) {
     markSaved();
     navigation.goBack();
 
-    const message = `${state.team.name} ${result.teamScore}–${result.opponentScore} ${match.opponent}`;
+    const message = t('sharing:score', {
+      ...result,
+      team: state.team.name,
+      opponent: match.opponent,
+    });
     if (await confirm({ ...t('saved', { returnObjects: true }), message }))
       navigation.navigate('FlyerStudio', { matchId: match.id, type: 'result' });
   }
