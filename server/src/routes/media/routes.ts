@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { idParams, type Api } from '../../http/api';
 import { PUBLIC } from '../../http/authentication';
-import { readUpload } from '../../http/readUpload';
+import { multipartBody } from '../../http/multipartBody';
 import { encodePicture } from './encodePicture';
 import { deleteStaleUploads, pictureUrl, storeUpload } from './pictures';
 import { trackPictures } from './trackPictures';
@@ -14,6 +14,14 @@ const REQUESTS_PER_UPLOAD = 20;
 // Private, so that a deleted photo does not live on in a proxy.
 const CACHE_FOR_GOOD = 'private, max-age=31536000, immutable';
 
+const uploadForm = z.object({
+  file: z.instanceof(Buffer).meta({
+    type: 'string',
+    format: 'binary',
+    description: 'A JPEG, PNG or WebP, to serve as one crest or photo',
+  }),
+});
+
 export function mediaRoutes(api: Api, { db, teams, jobs, settings, clock }: Dependencies) {
   teams.onChange(trackPictures(settings.PUBLIC_URL));
   jobs.repeat('deleteStaleUploads', '40 3 * * *', () => deleteStaleUploads(db, clock()));
@@ -22,15 +30,16 @@ export function mediaRoutes(api: Api, { db, teams, jobs, settings, clock }: Depe
     '/media',
     {
       config: { rateLimit: { max: Math.ceil(settings.REQUESTS_PER_MINUTE / REQUESTS_PER_UPLOAD) } },
+      preValidation: multipartBody(MAX_MEGABYTES),
       schema: {
-        description:
-          'Multipart, with a JPEG, PNG or WebP as `file`. It serves as one crest or photo.',
+        consumes: ['multipart/form-data'],
+        body: uploadForm,
         response: { 201: z.object({ url: z.string() }) },
       },
     },
-    async (request, reply) => {
-      const picture = await encodePicture(await readUpload(request, MAX_MEGABYTES));
-      const id = await storeUpload(db, request.userId, { ...picture, createdAt: clock() });
+    async ({ userId, body }, reply) => {
+      const picture = await encodePicture(body.file);
+      const id = await storeUpload(db, userId, { ...picture, createdAt: clock() });
       return reply.status(201).send({ url: pictureUrl(settings.PUBLIC_URL, id) });
     },
   );
