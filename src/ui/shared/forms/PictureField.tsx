@@ -23,18 +23,20 @@ export function PictureField({
 }: PictureFieldProps) {
   return (
     <Card>
-      <Stack align="center">{children}</Stack>
-      <Stack row wrap gap="sm" justify="center">
-        <Button
-          kind="secondary"
-          icon="image-outline"
-          label={hasPicture ? labels.change : labels.add}
-          isBusy={upload.isRunning}
-          onPress={upload.pick}
-        />
-        {hasPicture && (
-          <RoundButton icon="trash-can-outline" label={labels.remove} onPress={upload.remove} />
-        )}
+      <Stack row gap="lg">
+        {children}
+        <Stack row wrap grow gap="sm">
+          <Button
+            kind="secondary"
+            icon="image-outline"
+            label={hasPicture ? labels.change : labels.add}
+            isBusy={upload.isRunning}
+            onPress={upload.pick}
+          />
+          {hasPicture && (
+            <RoundButton icon="trash-can-outline" label={labels.remove} onPress={upload.remove} />
+          )}
+        </Stack>
       </Stack>
     </Card>
   );

@@ -6,16 +6,24 @@ import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
 import type { ReactNode } from 'react';
 
-type BannerProps = { picture: ReactNode; name: string; facts: string; children?: ReactNode };
+const LONG_NAME = 12;
+
+type BannerProps = { picture: ReactNode; name: string; facts: string; chip?: ReactNode };
 
 /** Heads the page of the team or of a player. */
-export function Banner({ picture, name, facts, children }: BannerProps) {
+export function Banner({ picture, name, facts, chip }: BannerProps) {
+  const styles = useStyles();
+  const { sport } = useTeam();
   return (
-    <Stack row gap="lg" style={useStyles().banner}>
-      <Turf sport={useTeam().sport} />
+    <Stack row gap="md" style={styles.banner}>
+      <Turf sport={sport} />
       {picture}
-      <Stack grow gap="xs" align="flex-start">
-        <Text role="heading" variant="section" tone="onHero">
+      <Stack grow gap="xs">
+        <Text
+          role="heading"
+          variant={name.length > LONG_NAME ? 'cardTitle' : 'title'}
+          tone="onHero"
+        >
           {name}
         </Text>
         {!!facts && (
@@ -23,7 +31,7 @@ export function Banner({ picture, name, facts, children }: BannerProps) {
             {facts}
           </Text>
         )}
-        {children}
+        {!!chip && <Stack row>{chip}</Stack>}
       </Stack>
     </Stack>
   );

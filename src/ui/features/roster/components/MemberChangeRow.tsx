@@ -11,7 +11,7 @@ const LOOKS = {
   demote: { icon: 'shield-off-outline' },
   stepDown: { icon: 'shield-off-outline' },
   remove: { icon: 'account-remove-outline', isDestructive: true },
-  leave: { icon: 'exit-run', isDestructive: true },
+  leave: { icon: 'logout', isDestructive: true },
 } as const;
 
 export function MemberChangeRow({ member, kind }: { member: Membership; kind: MemberChange }) {

@@ -54,7 +54,7 @@ export function InviteScreen() {
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: SPACE.xl },
+  card: { alignItems: 'center' },
   name: { flexShrink: 1 },
   qr: { overflow: 'hidden', borderRadius: RADIUS.control },
 });

@@ -1,11 +1,10 @@
 import { Screen } from '@ui/shared/components/Screen';
 import { Bound, BoundText } from '@ui/shared/forms/Bound';
-import { PictureField } from '@ui/shared/forms/PictureField';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
-import { Avatar } from '@ui/shared/team/Avatar';
 import { useTranslation } from 'react-i18next';
 
+import { PhotoField } from '../components/PhotoField';
 import { PositionField } from '../components/PositionField';
 import { usePlayerEditor } from '../hooks/usePlayerEditor';
 
@@ -13,7 +12,6 @@ export function PlayerEditorScreen({ route }: ScreenProps<'PlayerEditor'>) {
   const { t } = useTranslation(['roster', 'common']);
   const membershipId = route.params?.membershipId;
   const { form, photo, alsoWearing } = usePlayerEditor(membershipId);
-  const player = form.watch();
   return (
     <Screen
       title={t(membershipId ? 'editor.editTitle' : 'editor.addTitle')}
@@ -24,6 +22,7 @@ export function PlayerEditorScreen({ route }: ScreenProps<'PlayerEditor'>) {
         />
       }
     >
+      <PhotoField player={form.watch()} upload={photo} />
       <BoundText
         control={form.control}
         name="playerName"
@@ -42,13 +41,6 @@ export function PlayerEditorScreen({ route }: ScreenProps<'PlayerEditor'>) {
       <Bound control={form.control} name="position">
         {field => <PositionField {...field} />}
       </Bound>
-      <PictureField
-        labels={t('editor.photo', { returnObjects: true })}
-        hasPicture={Boolean(player.photoUrl)}
-        upload={photo}
-      >
-        <Avatar player={player} size={96} />
-      </PictureField>
     </Screen>
   );
 }

@@ -1,25 +1,20 @@
-import { managesTeam } from '@turnout/core/model/membership';
 import { findMember } from '@turnout/core/model/teamState';
-import { Chip } from '@ui/shared/components/Chip';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { RoundButton } from '@ui/shared/components/RoundButton';
 import { Screen } from '@ui/shared/components/Screen';
 import { useIsManager, useMe, useTeamState } from '@ui/shared/hooks/useTeam';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
-import { Avatar } from '@ui/shared/team/Avatar';
 import { useTranslation } from 'react-i18next';
 
 import { AnswerLinkRows } from '../components/AnswerLinkRows';
-import { Banner } from '../components/Banner';
 import { ManageMember } from '../components/ManageMember';
+import { PlayerBanner } from '../components/PlayerBanner';
 import { PlayerFigures } from '../components/PlayerFigures';
 import { RestoreButton } from '../components/RestoreButton';
-import { useMemberFacts } from '../hooks/useMemberFacts';
 
 export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>) {
-  const { t } = useTranslation(['roster', 'common', 'terms']);
+  const { t } = useTranslation(['roster', 'common']);
   const member = useTeamState(state => findMember(state, route.params.membershipId));
-  const factsOf = useMemberFacts();
   const isManager = useIsManager();
   const isMe = useMe().id === member?.id;
 
@@ -40,13 +35,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>) {
         )
       }
     >
-      <Banner
-        picture={<Avatar player={member} size={80} />}
-        name={member.playerName}
-        facts={factsOf(member)}
-      >
-        {managesTeam(member) && <Chip tone="accent" label={t('terms:role.manager')} />}
-      </Banner>
+      <PlayerBanner member={member} />
       {isManager && <RestoreButton member={member} />}
       <PlayerFigures member={member} />
       <AnswerLinkRows member={member} />

@@ -1,27 +1,26 @@
+import { FlashList } from '@shopify/flash-list';
 import { managesTeam, rosterOf, type Membership } from '@turnout/core/model/membership';
-import { Button } from '@ui/shared/components/Button';
+import { GroupCell } from '@ui/shared/components/GroupCell';
 import { RoundButton } from '@ui/shared/components/RoundButton';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Screen } from '@ui/shared/components/Screen';
-import { Section } from '@ui/shared/components/Section';
-import { Stack } from '@ui/shared/components/Stack';
-import { Text } from '@ui/shared/components/Text';
 import { useIsManager, useMe, useTable } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
+import { SPACE } from '@ui/shared/theme/tokens';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { FormerPlayers } from '../components/FormerPlayers';
 import { MemberChangeRow } from '../components/MemberChangeRow';
 import { MemberRow } from '../components/MemberRow';
-import { MergeSuggestion } from '../components/MergeSuggestion';
-import { TeamCard } from '../components/TeamCard';
+import { RosterHeader } from '../components/RosterHeader';
 
 const managersFirst = (a: Membership, b: Membership) =>
   Number(managesTeam(b)) - Number(managesTeam(a));
 
 export function TeamScreen() {
-  const { t } = useTranslation(['roster', 'common', 'teams']);
+  const { t } = useTranslation(['common', 'teams']);
   const { navigate } = useNavigator();
   const me = useMe();
   const isManager = useIsManager();
@@ -30,7 +29,8 @@ export function TeamScreen() {
   return (
     <Screen
       kind="tab"
-      title={t('common:tabs.Team')}
+      title={t('tabs.Team')}
+      hasOwnScroll
       actions={
         isManager && (
           <RoundButton
@@ -41,38 +41,35 @@ export function TeamScreen() {
         )
       }
     >
-      <TeamCard playerCount={roster.length} />
-      {isManager && <MergeSuggestion roster={roster} />}
-      <Section title={t('roster')}>
-        {roster.length === 1 && <Text tone="secondary">{t('alone')}</Text>}
-        {isManager && (
-          <Stack row wrap gap="sm">
-            <Button
-              grow
-              kind="secondary"
-              icon="account-plus-outline"
-              label={t('addPlayer')}
-              onPress={() => navigate('PlayerEditor')}
-            />
-            <Button
-              grow
-              kind="secondary"
-              icon="clipboard-text-outline"
-              label={t('pasteList')}
-              onPress={() => navigate('ImportRoster')}
-            />
-          </Stack>
+      <FlashList
+        data={roster}
+        keyExtractor={member => member.id}
+        renderItem={({ item, index }) => (
+          <GroupCell isFirst={index === 0} isLast={index === roster.length - 1}>
+            <MemberRow member={item} />
+          </GroupCell>
         )}
-        <RowGroup>
-          {roster.map(member => (
-            <MemberRow key={member.id} member={member} />
-          ))}
-        </RowGroup>
-      </Section>
-      {isManager && <FormerPlayers />}
-      <RowGroup>
-        <MemberChangeRow member={me} kind="leave" />
-      </RowGroup>
+        ListHeaderComponent={<RosterHeader roster={roster} />}
+        ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={
+          <>
+            {isManager && <FormerPlayers />}
+            {roster.length > 1 && (
+              <RowGroup>
+                <MemberChangeRow member={me} kind="leave" />
+              </RowGroup>
+            )}
+          </>
+        }
+        ListFooterComponentStyle={styles.footer}
+        showsVerticalScrollIndicator={false}
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACE.sm },
+  footer: { gap: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xl },
+});

@@ -11,7 +11,7 @@ export function CrestField({ team, upload }: { team: Side; upload: PictureUpload
       hasPicture={Boolean(team.crestUrl)}
       upload={upload}
     >
-      <Crest side={team} size={96} />
+      <Crest side={team} size={80} />
     </PictureField>
   );
 }

@@ -27,10 +27,17 @@ type Search = {
   onChange(value: string): void;
 };
 
+const opensWith = (text: string, wanted: string) => plainName(text).startsWith(wanted);
+
+/** Those that start with what was typed come first. */
 function find(options: Findable[], wanted: string): Findable[] {
-  const having = (part: keyof Findable) =>
-    options.filter(option => plainName(option[part]).includes(wanted));
-  return [...new Set([...having('value'), ...having('label'), ...having('keywords')])];
+  const found = options.filter(({ value, label, keywords }) =>
+    plainName(`${value},${label},${keywords}`).includes(wanted),
+  );
+  const best = found.filter(
+    ({ label, detail }) => opensWith(label, wanted) || opensWith(detail, wanted),
+  );
+  return [...new Set([...best, ...found])];
 }
 
 function SearchResults({ searchLabel, options, suggestions, value, onChange }: Search) {

@@ -10,7 +10,7 @@ import { useState } from 'react';
 
 import { useEnterTeam } from './useEnterTeam';
 
-const newTeamForm = teamFields.pick({ name: true, sport: true, crestUrl: true });
+const newTeamForm = teamFields.pick({ name: true, sport: true, crestUrl: true, timeZone: true });
 
 export function useCreateTeam() {
   const { api, sendNow } = useSession();
@@ -21,9 +21,9 @@ export function useCreateTeam() {
 
   const form = useSchemaForm(
     newTeamForm,
-    { name: '', sport: 'soccer', crestUrl: null },
+    { name: '', sport: 'soccer', crestUrl: null, timeZone },
     async values => {
-      const team = await api.call<Team>('POST', '/teams', { ...values, id, timeZone, currency });
+      const team = await api.call<Team>('POST', '/teams', { ...values, id, currency });
       const sinceFirstTry = changedFields(team, values);
       if (sinceFirstTry) await sendNow(id, { kind: 'editTeam', id, body: sinceFirstTry });
       await enterTeam(id);

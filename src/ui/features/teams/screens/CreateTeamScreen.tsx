@@ -1,12 +1,12 @@
 import { DEFAULT_TEAM_COLOR } from '@turnout/core/writes/team';
 import { Screen } from '@ui/shared/components/Screen';
-import { Text } from '@ui/shared/components/Text';
 import { Bound, BoundText } from '@ui/shared/forms/Bound';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
 import { useTranslation } from 'react-i18next';
 
 import { CrestField } from '../components/CrestField';
 import { SportField } from '../components/SportField';
+import { TimeZoneField } from '../components/TimeZoneField';
 import { useCreateTeam } from '../hooks/useCreateTeam';
 
 export function CreateTeamScreen() {
@@ -22,6 +22,7 @@ export function CreateTeamScreen() {
         />
       }
     >
+      <CrestField team={{ ...form.watch(), color: DEFAULT_TEAM_COLOR }} upload={crest} />
       <BoundText
         control={form.control}
         name="name"
@@ -34,10 +35,9 @@ export function CreateTeamScreen() {
       <Bound control={form.control} name="sport">
         {field => <SportField {...field} />}
       </Bound>
-      <CrestField team={{ ...form.watch(), color: DEFAULT_TEAM_COLOR }} upload={crest} />
-      <Text variant="meta" tone="secondary" centered>
-        {t('create.fromPhone')}
-      </Text>
+      <Bound control={form.control} name="timeZone">
+        {field => <TimeZoneField {...field} />}
+      </Bound>
     </Screen>
   );
 }

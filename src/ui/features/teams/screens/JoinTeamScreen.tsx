@@ -4,7 +4,7 @@ import { Bound } from '@ui/shared/forms/Bound';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
 import { TextField } from '@ui/shared/forms/TextField';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
-import { FONTS, SPACE, TYPE } from '@ui/shared/theme/tokens';
+import { SPACE, TYPE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -42,10 +42,5 @@ export function JoinTeamScreen({ route }: ScreenProps<'JoinTeam'>) {
 }
 
 const styles = StyleSheet.create({
-  code: {
-    fontFamily: FONTS.display,
-    fontSize: TYPE.figure.fontSize,
-    letterSpacing: SPACE.sm,
-    textAlign: 'center',
-  },
+  code: { ...TYPE.figure, letterSpacing: SPACE.sm, textAlign: 'center' },
 });

@@ -21,8 +21,6 @@ export const teams = {
   create: {
     title: 'New team',
     action: 'Create team',
-    fromPhone:
-      'The team takes this phone’s time zone and currency. You can change all of it later.',
   },
   join: {
     title: 'Join a team',
@@ -30,7 +28,7 @@ export const teams = {
     code: 'Invite code',
     typed: {
       title: 'Enter your code',
-      message: 'It has 6 characters. Anyone in the team finds it on their Team tab.',
+      message: 'It has 6 characters. Anyone in the team can see it on their Team tab.',
     },
     linked: {
       title: 'You are invited',
