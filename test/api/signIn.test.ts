@@ -10,13 +10,14 @@ import { tablesHolding } from '../support/databaseSearch';
 import { eventually } from '../support/eventually';
 import { join, setUpTeam, signUp } from '../support/people';
 import { startScratchServer } from '../support/scratchServer';
+import { createTestClock } from '../support/testClock';
 
 let server, backend, nobody;
-let ahead = 0;
+const clock = createTestClock();
 
 before(async () => {
   server = await startScratchServer({
-    clock: () => new Date(Date.now() + ahead).toISOString(),
+    clock: clock.now,
     // The request limit is left at its default.
     environment: { REQUESTS_PER_MINUTE: '', LOG_LEVEL: 'silent' },
   });
@@ -134,7 +135,7 @@ describe('passwords', () => {
     await phone.call('PUT', '/account/password', { password: 'a new password' });
     assert.equal((await logIn({ email, password: 'a new password' })).status, 200);
 
-    ahead += 15 * MINUTE;
+    clock.advance(15 * MINUTE);
     const later = apiUser(backend, (await refresh(phone)).body.accessToken);
     assert.equal(
       (await later.send('PUT', '/account/password', { password: 'yet another' })).status,
@@ -146,15 +147,15 @@ describe('passwords', () => {
 describe('tokens', () => {
   test('access lasts 15 minutes, and a refresh token 180 days', async () => {
     const person = await signUp(backend);
-    ahead += 14 * MINUTE;
+    clock.advance(14 * MINUTE);
     assert.equal(await isSignedIn(person), true);
-    ahead += MINUTE;
+    clock.advance(MINUTE);
     assert.equal(await isSignedIn(person), false);
 
-    ahead += 179 * DAY;
+    clock.advance(179 * DAY);
     const renewed = (await refresh(person)).body;
     assert.equal(await isSignedIn(renewed), true);
-    ahead += 180 * DAY;
+    clock.advance(180 * DAY);
     assert.equal((await refresh(renewed)).status, 401);
   });
 
@@ -237,9 +238,9 @@ describe('the sign-in mail', () => {
   test('lasts 10 minutes', async () => {
     const [early, late] = [newAddress(), newAddress()];
     const [first, second] = [await signInMail(early), await signInMail(late)];
-    ahead += 9 * MINUTE;
+    clock.advance(9 * MINUTE);
     assert.equal((await redeem({ token: first.token })).status, 200);
-    ahead += MINUTE;
+    clock.advance(MINUTE);
     assert.equal((await redeem({ token: second.token })).body.code, 'code_invalid');
     assert.equal((await redeem({ email: late, code: second.code })).body.code, 'code_invalid');
   });
@@ -283,9 +284,11 @@ describe('the sign-in mail', () => {
     assert.deepEqual([status, body.message], [422, 'code: This is required']);
   });
 
-  test('ends the password and sign-ins of an address that it is first to prove', async () => {
+  test('ends the password, sign-ins and calendar feed of an address that it is first to prove', async () => {
     const earlier = await signUp(backend);
+    const feed = await earlier.call('POST', '/account/calendar-link');
     const owner = await signInByMail(earlier.email);
+    assert.equal((await fetch(feed.url)).status, 404);
     assert.deepEqual(
       [owner.user.id, owner.user.hasPassword, owner.passwordEnded],
       [earlier.user.id, false, true],
@@ -309,7 +312,7 @@ test('sign-up mails a code that confirms the address and does nothing else', asy
   assert.equal((await redeem({ email: person.email, code: expired.code })).status, 401);
   assert.equal((await confirm(other, expired.code)).status, 422);
 
-  ahead += DAY;
+  clock.advance(DAY);
   const nextDay = apiUser(backend, (await refresh(person)).body.accessToken);
   assert.equal((await confirm(nextDay, expired.code)).body.code, 'wrong_code');
   await nextDay.call('POST', '/account/confirm-email');
@@ -357,7 +360,7 @@ test('the daily job clears what has expired, and nothing else', async () => {
     for (const { email } of [manager, player]) await takeCodeMail(server, email, 'confirmEmail');
   }
   await leaveTraces();
-  ahead += 366 * DAY;
+  clock.advance(366 * DAY);
   await leaveTraces();
 
   await addJob(server.db, 'clearExpired');

@@ -7,6 +7,7 @@ import { shift } from '@turnout/core/time/instants';
 import type { Dependencies } from '../dependencies';
 import { addJob } from '../jobs/jobQueue';
 import type { Letter } from '../mail/letter';
+import { MailFailure } from '../mail/mailer';
 import { translator } from '../translator';
 import { createAttemptLimit } from './attemptLimit';
 import { drawToken, hashToken } from './tokens';
@@ -14,12 +15,16 @@ import { findUser } from './users';
 
 const JOB = 'sendCodeMail';
 
-type CodeRequest = { purpose: CodePurpose; email: string; locale?: string };
+type CodeRequest = { email: string; locale?: string };
 
 /** Returns the function that has a code mailed. It does the same work whether or not the address has an account. */
-export function createCodeRequests({ db: database, pool, clock }: Dependencies) {
+export function createCodeRequests(
+  { db: database, pool, clock }: Dependencies,
+  purpose: CodePurpose,
+) {
+  // Counted by purpose, so that no other mail can use up someone's sign-in mails.
   const mails = createAttemptLimit(pool, {
-    name: 'mail',
+    name: `${purpose}Mail`,
     perAccount: 5,
     perAddress: 300,
     minutes: 15,
@@ -30,7 +35,7 @@ export function createCodeRequests({ db: database, pool, clock }: Dependencies) 
     await database.transaction().execute(async db => {
       const mail = await db
         .insertInto('mailCodes')
-        .values({ ...request, expiresAt: shift(clock(), CODE_LIFE[request.purpose]) })
+        .values({ ...request, purpose, expiresAt: shift(clock(), CODE_LIFE[purpose]) })
         .returning('id')
         .executeTakeFirstOrThrow();
       await addJob(db, JOB, mail);
@@ -75,6 +80,9 @@ export function defineCodeMail({ db, jobs, mailer, settings, clock }: Dependenci
       .where('id', '=', id)
       .execute();
     const url = link && appLinkUrl(settings.PUBLIC_URL, { kind: 'signIn', value: link.token });
-    await mailer.send(email, codeLetter(purpose, mail.locale ?? user?.locale ?? 'en', code, url));
+    const letter = codeLetter(purpose, mail.locale ?? user?.locale ?? 'en', code, url);
+    await mailer.send(email, letter).catch(error => {
+      if (!(error instanceof MailFailure && error.isFinal)) throw error;
+    });
   });
 }

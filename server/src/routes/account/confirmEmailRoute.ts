@@ -11,7 +11,7 @@ const confirmation = codeEntry.partial().describe('Without a code, one is mailed
 
 export function confirmEmailRoute(api: Api, dependencies: Dependencies) {
   const { db: database } = dependencies;
-  const requestCode = createCodeRequests(dependencies);
+  const requestCode = createCodeRequests(dependencies, 'confirmEmail');
   const proofs = createMailProofs(dependencies, 'confirmEmail');
 
   api.post(
@@ -22,7 +22,7 @@ export function confirmEmailRoute(api: Api, dependencies: Dependencies) {
       const { email } = user;
       if (user.emailConfirmed) return user;
       if (!code) {
-        await requestCode({ purpose: 'confirmEmail', email }, ip);
+        await requestCode({ email }, ip);
         return user;
       }
       const mail = (await proofs.byCode({ email, code }, ip)) ?? refuse('wrong_code');

@@ -24,6 +24,7 @@ async function handToOwner(db: Database, userId: string) {
     .where('id', '=', userId)
     .execute();
   await db.deleteFrom('signIns').where('userId', '=', userId).execute();
+  await db.deleteFrom('calendarLinks').where('userId', '=', userId).execute();
 }
 
 async function signInReader(db: Database, { email, locale }: ProvedMail, now: string) {
@@ -38,14 +39,14 @@ async function signInReader(db: Database, { email, locale }: ProvedMail, now: st
 
 export function magicLinkRoutes(api: Api, dependencies: Dependencies) {
   const { db: database, clock } = dependencies;
-  const requestCode = createCodeRequests(dependencies);
+  const requestCode = createCodeRequests(dependencies, 'signIn');
   const proofs = createMailProofs(dependencies, 'signIn');
 
   api.post(
     '/auth/magic-link',
     { config: PUBLIC, schema: { body: mailRequest } },
     async ({ body, ip }, reply) => {
-      await requestCode({ ...body, purpose: 'signIn' }, ip);
+      await requestCode(body, ip);
       return reply.status(204).send();
     },
   );

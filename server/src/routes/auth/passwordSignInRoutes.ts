@@ -12,7 +12,7 @@ import { PUBLIC } from '../../http/authentication';
 export function passwordSignInRoutes(api: Api, dependencies: Dependencies) {
   const { db: database, pool, clock } = dependencies;
   const isPasswordRight = createPasswordCheck(pool);
-  const requestCode = createCodeRequests(dependencies);
+  const requestCode = createCodeRequests(dependencies, 'confirmEmail');
 
   api.post(
     '/auth/register',
@@ -24,9 +24,7 @@ export function passwordSignInRoutes(api: Api, dependencies: Dependencies) {
         return startSignIn(db, userId ?? refuse('email_taken'), 'password', clock());
       });
       // The account stands without this mail, which can be asked for again.
-      await requestCode({ purpose: 'confirmEmail', email: given.email }, ip).catch(error =>
-        log.warn(error),
-      );
+      await requestCode({ email: given.email }, ip).catch(error => log.warn(error));
       return reply.status(201).send(started);
     },
   );

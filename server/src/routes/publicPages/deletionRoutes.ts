@@ -32,7 +32,7 @@ type PostedForm = z.infer<typeof postedForm>;
 /** Deletes an account without the app: address, mailed code, then what becomes of the teams. */
 export function deletionRoutes(api: Api, dependencies: Dependencies) {
   const { db, teams, settings, clock } = dependencies;
-  const requestCode = createCodeRequests(dependencies);
+  const requestCode = createCodeRequests(dependencies, 'deleteAccount');
   const proofs = createMailProofs(dependencies, 'deleteAccount');
 
   function show(reply: FastifyReply, step: DeletionStep) {
@@ -48,7 +48,7 @@ export function deletionRoutes(api: Api, dependencies: Dependencies) {
     address: string,
   ): Promise<DeletionStep> {
     const email = parseInput(emailField, typed);
-    await requestCode({ purpose: 'deleteAccount', email, locale }, address);
+    await requestCode({ email, locale }, address);
     return { name: 'code', email };
   }
 
