@@ -36,6 +36,8 @@ test('settings', async ({ openPhone, server }) => {
   const page = await openPhone(person, { team });
   await openTab(page, 'Settings');
   await shoot(page, 'settings');
+  await text(page, 'Version').scrollIntoViewIfNeeded();
+  await shoot(page, 'settings-end');
   await button(page, /^Language/).click();
   await shoot(page, 'settings-language');
   await button(page, 'Close').click();

@@ -1,72 +1,87 @@
 import { Text } from '@ui/shared/components/Text';
-import { PitchLines } from '@ui/shared/team/PitchLines';
+import { Turf } from '@ui/shared/team/Turf';
 import { usePalette } from '@ui/shared/theme/theme';
 import { FONTS, RADIUS, SPACE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Circle, Ellipse, G, Path } from 'react-native-svg';
 
-function Turf() {
-  const { heroTop, heroBottom } = usePalette();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id="turf" x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={heroTop} />
-            <Stop offset="1" stopColor={heroBottom} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill="url(#turf)" />
-      </Svg>
-    </View>
-  );
-}
+const PITCH = 'M68 104H292L356 194H4Z';
+const MARKINGS =
+  'M180 104V194M57 119.5H100L77 171H20.400M303 119.5H260L283 171H339.600M48.5 131.5H66L51 155H31.700M311.5 131.5H294L309 155H328.300';
+const SHIELD = 'M180 20 230 35V78C230 106 209 126 180 138 151 126 130 106 130 78V35Z';
+const SHIELD_TRIM =
+  'M180 29 221.5 41.5V78C221.5 101 204.5 118 180 129 155.5 118 138.5 101 138.5 78V41.5Z';
+const PLAYERS = [
+  [84, 112],
+  [270, 114],
+  [116, 128],
+  [244, 134],
+  [62, 146],
+  [296, 148],
+  [108, 160],
+  [256, 168],
+  [212, 178],
+  [150, 182],
+  [70, 184],
+] as const;
 
-function TickShield() {
-  const { onHero, heroTop } = usePalette();
+/** The shield stands on the centre spot, with a full team around it. */
+function PitchScene() {
+  const { onHero, onHeroSoft, heroTop, heroInset } = usePalette();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      {/* In the pitch's own coordinates, so that it stays inside the centre circle at any size. */}
-      <Svg width="100%" height="100%" viewBox="0 0 360 240" preserveAspectRatio="xMidYMid slice">
-        <Path d="M180 91 205 98.5V120c0 14-10.5 24-25 30-14.5-6-25-16-25-30V98.5Z" fill={onHero} />
-        <Path
-          d="m168 119.5 8.5 8.5 16-17"
-          fill="none"
-          stroke={heroTop}
-          strokeWidth={6}
-          strokeLinecap="round"
-          strokeLinejoin="round"
-        />
-      </Svg>
-    </View>
+    <Svg width="100%" height="100%" viewBox="0 12 360 190" preserveAspectRatio="xMidYMax meet">
+      <G fill="none" stroke={onHero} strokeOpacity={0.35} strokeWidth={1.5} strokeLinejoin="round">
+        <Path d={PITCH} fill={onHero} fillOpacity={0.08} />
+        <Path d={MARKINGS} />
+        <Ellipse cx={180} cy={142} rx={42} ry={14} />
+      </G>
+      <Ellipse cx={180} cy={142} rx={24} ry={6} fill={heroInset} />
+      <Path d={SHIELD} fill={onHero} />
+      <G fill="none" stroke={heroTop} strokeLinecap="round" strokeLinejoin="round">
+        <Path d={SHIELD_TRIM} strokeOpacity={0.35} strokeWidth={2} />
+        <Path d="m159 77 15 15 28-30" strokeWidth={11} />
+      </G>
+      {PLAYERS.map(([x, y]) => (
+        <G key={x} transform={`translate(${x} ${y}) scale(${y / 170})`} fill={onHeroSoft}>
+          <Ellipse rx={10} ry={3} fill={heroInset} />
+          <Path d="M-7 0V-5a7 7 0 0 1 14 0V0Z" />
+          <Circle cy={-18} r={4.5} />
+        </G>
+      ))}
+    </Svg>
   );
 }
 
 /** Takes the height that the form leaves. Its foot runs on under the form's rounded corners. */
 export function BrandHero() {
   const { t } = useTranslation('auth');
-  const { onHero } = usePalette();
+  const { top } = useSafeAreaInsets();
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { paddingTop: top }]}>
       <Turf />
-      <View style={styles.pitch}>
-        <PitchLines sport="soccer" color={onHero} opacity={0.22} />
-        <TickShield />
+      <View style={styles.brand}>
+        <View aria-hidden style={styles.scene}>
+          <View style={StyleSheet.absoluteFill}>
+            <PitchScene />
+          </View>
+        </View>
+        <Text role="heading" variant="score" tone="onHero" centered style={styles.name}>
+          Turnout
+        </Text>
+        <Text variant="button" tone="onHeroSoft" centered style={styles.tagline}>
+          {t('tagline')}
+        </Text>
       </View>
-      <Text role="heading" variant="score" tone="onHero" centered style={styles.name}>
-        Turnout
-      </Text>
-      <Text variant="button" tone="onHeroSoft" centered style={styles.tagline}>
-        {t('tagline')}
-      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, marginBottom: -RADIUS.sheet, paddingBottom: RADIUS.sheet + SPACE.xl },
-  pitch: { flexGrow: 1, minHeight: 112 },
+  hero: { flex: 1, paddingBottom: RADIUS.sheet },
+  brand: { flex: 1, justifyContent: 'center', overflow: 'hidden', paddingHorizontal: SPACE.lg },
+  scene: { flex: 1, maxHeight: 240, marginVertical: SPACE.md },
   name: { fontFamily: FONTS.displayItalic, textTransform: 'uppercase', letterSpacing: 1 },
-  tagline: { paddingHorizontal: SPACE.lg },
+  tagline: { marginBottom: SPACE.lg },
 });

@@ -1,6 +1,6 @@
 import { nameEntry, passwordChange } from '@turnout/core/model/account';
 import { Button } from '@ui/shared/components/Button';
-import { EmptyState } from '@ui/shared/components/EmptyState';
+import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
 import { NameField } from '@ui/shared/forms/NameField';
 import { PasswordField } from '@ui/shared/forms/PasswordField';
@@ -19,7 +19,7 @@ function NameForm({ save }: LastStep) {
   );
   return (
     <Screen title={t('signUp')} footer={<SubmitButton label={t('continue')} form={form} />}>
-      <EmptyState icon="hand-wave-outline" {...t('welcome', { returnObjects: true })} />
+      <Notice icon="hand-wave-outline" {...t('welcome', { returnObjects: true })} />
       <NameField
         autoFocus
         control={form.control}
@@ -39,7 +39,7 @@ function NewPasswordForm({ asks, save, skip }: LastStep) {
   const skipping = useAction(skip);
   return (
     <Screen title={t('password')} footer={<SubmitButton label={t('savePassword')} form={form} />}>
-      <EmptyState
+      <Notice
         icon="lock-reset"
         title={t('choosePassword.title')}
         message={t(asks === 'endedPassword' ? 'choosePassword.ended' : 'choosePassword.effect')}

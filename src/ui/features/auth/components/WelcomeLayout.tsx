@@ -8,27 +8,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandHero } from './BrandHero';
 
-/** A screen with the brand in place of a header. The brand scrolls away to make room for the keyboard. */
+/** A screen with the brand in place of a header. The brand gives way to the keyboard before the form does. */
 export function WelcomeLayout({ children, footer }: { children: ReactNode; footer: ReactNode }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.screen, { paddingBottom: bottom }]}>
-      {useIsFocused() && <StatusBar barStyle="light-content" />}
+      {isFocused && <StatusBar barStyle="light-content" />}
       <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-        <View style={[styles.statusBar, { height: top }]} />
-        <ScrollView
-          bounces={false}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrolled}
-        >
-          <BrandHero />
-          <View style={styles.form}>
-            <SyncStatus />
+        <BrandHero />
+        <View style={styles.panel}>
+          <SyncStatus />
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
             {children}
-          </View>
-        </ScrollView>
-        <View style={styles.footer}>{footer}</View>
+          </ScrollView>
+          <View style={styles.footer}>{footer}</View>
+        </View>
       </KeyboardAvoidingView>
     </View>
   );
@@ -36,15 +32,14 @@ export function WelcomeLayout({ children, footer }: { children: ReactNode; foote
 
 const useStyles = themedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.page },
-  statusBar: { backgroundColor: palette.heroTop },
-  scrolled: { flexGrow: 1 },
-  form: {
-    gap: SPACE.md,
+  panel: {
+    flexShrink: 1,
+    marginTop: -RADIUS.sheet,
     paddingTop: SPACE.xl,
-    paddingHorizontal: SPACE.lg,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: palette.page,
   },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  form: { gap: SPACE.md, paddingHorizontal: SPACE.lg },
+  footer: { gap: SPACE.sm, padding: SPACE.lg, paddingTop: SPACE.xs },
 }));

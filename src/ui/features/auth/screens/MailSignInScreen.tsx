@@ -1,6 +1,6 @@
 import { codeEntry, mailRequest } from '@turnout/core/model/account';
 import { Button } from '@ui/shared/components/Button';
-import { EmptyState } from '@ui/shared/components/EmptyState';
+import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
 import { CodeField } from '@ui/shared/forms/CodeField';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
@@ -27,7 +27,7 @@ export function MailSignInScreen({ route }: ScreenProps<'MailSignIn'>) {
   if (sentTo) {
     return (
       <Screen title={t('signIn')} footer={<SubmitButton label={t('continue')} form={codeForm} />}>
-        <EmptyState
+        <Notice
           icon="email-check-outline"
           title={t('mailSent.title')}
           message={t('mailSent.message', { email: sentTo })}
@@ -39,7 +39,7 @@ export function MailSignInScreen({ route }: ScreenProps<'MailSignIn'>) {
   }
   return (
     <Screen title={t('signIn')} footer={<SubmitButton label={t('sendLink')} form={addressForm} />}>
-      <EmptyState
+      <Notice
         icon={isPasswordForgotten ? 'lock-reset' : 'email-fast-outline'}
         {...t(isPasswordForgotten ? 'resetByMail' : 'signInByMail', { returnObjects: true })}
       />

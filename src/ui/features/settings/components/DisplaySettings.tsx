@@ -40,7 +40,7 @@ export function DisplaySettings() {
           onChange={changeLanguage}
         />
         <ChoiceRow<typeof theme>
-          icon="theme-light-dark"
+          icon="circle-half-full"
           label={t('display.theme')}
           options={[
             { value: 'system', label: t('display.automatic') },

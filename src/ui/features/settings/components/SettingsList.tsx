@@ -20,7 +20,7 @@ export function SettingsList({ teamRow }: { teamRow?: ReactNode }) {
     <>
       <RowGroup>
         <Row
-          leading={<Avatar player={{ playerName: displayName, photoUrl: null }} size={48} />}
+          leading={<Avatar player={{ playerName: displayName, photoUrl: null }} />}
           title={displayName}
           detail={email}
           onPress={() => navigate('AccountName')}

@@ -2,6 +2,7 @@ import { CODE_LIFE, codeEntry } from '@turnout/core/model/account';
 import { shift } from '@turnout/core/time/instants';
 import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
+import { Notice } from '@ui/shared/components/Notice';
 import { Screen } from '@ui/shared/components/Screen';
 import { CodeField } from '@ui/shared/forms/CodeField';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
@@ -51,7 +52,7 @@ export function ConfirmEmailScreen() {
   }
   return (
     <Screen title={t('title')} footer={<SubmitButton label={t('action')} form={form} />}>
-      <EmptyState icon="email-check-outline" title={t('reason')} message={t('sent', { email })} />
+      <Notice icon="email-check-outline" title={t('reason')} message={t('sent', { email })} />
       <CodeField form={form} onResend={sendCode} />
     </Screen>
   );

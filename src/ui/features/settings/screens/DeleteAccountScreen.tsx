@@ -23,6 +23,11 @@ export function DeleteAccountScreen() {
         />
       }
     >
+      <RowGroup>
+        <Row icon="account-remove-outline" {...t('goes', { returnObjects: true })} />
+        <Row icon="history" {...t('stays', { returnObjects: true })} />
+        <Row icon="crown-outline" {...t('subscription', { returnObjects: true })} />
+      </RowGroup>
       {handovers.map(({ team, candidates }) => {
         const successorId = successors[team.id];
         return successorId ? (
@@ -42,11 +47,6 @@ export function DeleteAccountScreen() {
           />
         );
       })}
-      <RowGroup>
-        <Row icon="account-remove-outline" {...t('goes', { returnObjects: true })} />
-        <Row icon="history" {...t('stays', { returnObjects: true })} />
-        <Row icon="crown-outline" {...t('subscription', { returnObjects: true })} />
-      </RowGroup>
     </Screen>
   );
 }

@@ -55,7 +55,7 @@ export const auth = {
     title: 'Choose a new password',
     effect: 'A new password signs you out on your other devices.',
     ended:
-      'Your old password was set before this email was confirmed, so for your safety it no longer works.',
+      'Your old password was set before this email was confirmed, so for your safety it no longer works. If you use the calendar feed, add it again.',
   },
   newPassword: 'New password',
   savePassword: 'Save password',
