@@ -14,8 +14,8 @@ const CHAT_STAMP =
 const CONTACT = /\S+@\S+\.\S+|https?:\S+|\+?\(?\d[\d ()-]{7,}\d|\+ ?\d\b/g;
 const BULLET = /^(?:\[[ xX]?\]|[^\p{L}\p{N}#([])+/u;
 const LEADING_NUMBER = /^[([]?(\d{1,3})(?![\d:/]|[.h]\d|h\b) ?([.)\]°º–—-]*)/;
-const SHIRT = /(?:#|\bn[or°º]\.?) ?(\d{1,3})\b|[([](\d{1,3})[)\]]|[ ,;:–—-](\d{1,3})$/i;
-const REMARK = /[([][^()[\]]*\p{L}{2}[^()[\]]*[)\]]|\(\p{L}\)| [-–—] \p{L}.*/gu;
+const SHIRT = /(?:#|\bn[or°º]\.?) ?(\d{1,3})\b|[([](\d{1,3})[)\]]|[ ,;:–—-](\d{1,3})$|^(\d{1,3}) /i;
+const REMARK = /[([][^()[\]]*\p{L}{2}[^()[\]]*[)\]]|\(\p{L}\)| [-–—] \p{L}[^#\d]*/gu;
 const EDGES = /^[^\p{L}\p{N}]+|[^\p{L}\p{M}\p{N}."”]+$/gu;
 // How chat apps list the reader among a group's members.
 const THE_READER = /^(?:you|voce|tu|vous|du|jij|siz)$/;
@@ -43,7 +43,7 @@ function readEntry(entry: string) {
     .trim();
   const plain = tidy(withoutEmoji(line.replace(CONTACT, ' '))).replace(BULLET, '');
   const [numbering = '', number, punctuation] = LEADING_NUMBER.exec(plain) ?? [];
-  const rest = plain.slice(numbering.length).replace(BULLET, '').replace(REMARK, '').trim();
+  const rest = plain.slice(numbering.length).replace(BULLET, '').replace(REMARK, ' ').trim();
   const [written = '', ...figures] = SHIRT.exec(rest) ?? [];
   const shirt = figures.find(Boolean);
   const name = tidy(rest.replace(written, ' ')).replace(EDGES, '');

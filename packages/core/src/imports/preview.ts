@@ -79,12 +79,15 @@ const importedMatch = z.object({
 });
 export type ImportedMatch = z.infer<typeof importedMatch>;
 
+const editable = importedMatch.omit({ teamScore: true, opponentScore: true });
+
 const matchUpdate = z.object({
   kind: z.enum(['move', 'result', 'details', 'cancel']),
   matchId: z.string(),
   isSure: z.boolean().describe('False if the row may be another match with the same opponent'),
-  was: importedMatch.pick({ opponent: true, startsAt: true, isHome: true, venueName: true }),
-  match: importedMatch,
+  was: editable,
+  changes: editable.partial().describe('As PATCH /matches/:id takes them'),
+  match: importedMatch.describe('As the file has it'),
 });
 export type MatchUpdate = z.infer<typeof matchUpdate>;
 

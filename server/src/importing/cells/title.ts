@@ -34,7 +34,7 @@ const SEPARATORS: { pattern: RegExp; firstSide: Side; isSure?: boolean }[] = [
 
 const LEAD_IN = new RegExp(`^(?:(@ ?|(?:at|bei|chez) )|(?:${VERSUS}|against) )`, 'i');
 const BRACKETS = /[([]([^()[\]]*)[)\]]/g;
-const SCORE_BETWEEN = / (\d{1,3}) ?[-–:x] ?(\d{1,3}) (?=[\p{L}\d])/u;
+const SCORE_BETWEEN = / (?!0\d)(\d{1,3}) ?[-–:x] ?(?!0\d)(\d{1,3}) (?=[\p{L}\d])/u;
 const SCORE_AFTER = /[ ,:]+(\d{1,3} ?[-–:] ?\d{1,3})$/;
 const PARTS = /( [-–—|·•] |(?<! ): |, )/;
 
@@ -53,9 +53,9 @@ export function takeBrackets(cell: string, sideOf: SideReader) {
   const text = cell.replace(BRACKETS, (whole, inner: string) => {
     // After a name, (F) is as likely to mean a women's team.
     const side = inner === 'F' ? undefined : sideOf(inner);
-    const score = looksLikeTime(inner) ? undefined : readScore(inner);
+    const score = readScore(inner);
     marks.ourSide ??= side;
-    marks.score ??= score;
+    if (!looksLikeTime(inner)) marks.score ??= score;
     const isNote = whole.startsWith('[') || isBlank(inner) || isLabel(inner) || readStatus(inner);
     return side || score || isNote ? ' ' : whole;
   });
@@ -122,8 +122,8 @@ export function readTitle(cell: string, sideOf: SideReader = readSide): Title {
   if (!separator?.isSure && isOtherEvent(cell)) return { text: '', cuts: [] };
   const opponent = readOpponent(text, sideOf);
   if (opponent.ledSide || !separator) {
-    const isNamed = opponent.ledSide ?? ourSide;
-    return { ...title, firstSide: opponent.ledSide, cuts: isNamed ? [['', opponent.name]] : [] };
+    if (!opponent.ledSide && !ourSide) return { ...title, firstSide: 'home', cuts: [] };
+    return { ...title, firstSide: opponent.ledSide, cuts: [['', opponent.name]] };
   }
 
   const cuts = cutsAt(text, separator.pattern);

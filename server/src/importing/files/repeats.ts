@@ -4,15 +4,6 @@ import ICAL from 'ical.js';
 const ENDLESS_REPEATS_FOR = 365 * DAY;
 const MAX_INTERVAL = 60;
 
-export function timeOf(event: ICAL.Component, name: string): ICAL.Time | undefined {
-  try {
-    const value = event.getFirstPropertyValue(name);
-    return value instanceof ICAL.Time ? value : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
 /** ical.js never returns from a rule that no day meets, such as every 30 February. */
 function isPlainRule({ freq, interval, parts }: ICAL.Recur): boolean {
   const [part, ...others] = Object.keys(parts);

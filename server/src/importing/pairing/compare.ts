@@ -1,30 +1,55 @@
 import type { ImportedMatch, ImportPreview, MatchUpdate } from '@turnout/core/imports/preview';
 import { nameKey } from '@turnout/core/imports/spelling';
-import type { Match } from '@turnout/core/model/match';
+import { isFinished, type Match } from '@turnout/core/model/match';
 
 import type { Fixture } from '../fixtures/fixtures';
 import { areAlike } from '../rows/likeness';
-import { pairUp } from './pairUp';
+import { pairUp, type Pairing } from './pairUp';
 
 type Comparison = Pick<ImportPreview, 'matches' | 'updates' | 'unchanged'>;
 
-/** The file's match, keeping what the file leaves out and the manager's name for the opponent. */
-function mergedWith(existing: Match, { match, isSideKnown }: Fixture): ImportedMatch {
-  const isSameOpponent = areAlike(nameKey(match.opponent), nameKey(existing.opponent));
-  const isSameVenue = nameKey(existing.venueName).includes(nameKey(match.venueName));
+type Changes = MatchUpdate['changes'];
+
+/** What the file leaves out stays, and so do the manager's words for the opponent and the venue. */
+function changesTo(existing: Match, { match, isSideKnown }: Fixture): Changes {
+  const { startsAt, opponent, venueName, isHome } = match;
   return {
-    ...match,
-    opponent: isSameOpponent ? existing.opponent : match.opponent,
-    venueName: isSameVenue ? existing.venueName : match.venueName,
-    isHome: isSideKnown ? match.isHome : existing.isHome,
+    ...(startsAt !== existing.startsAt && { startsAt }),
+    ...(!areAlike(nameKey(opponent), nameKey(existing.opponent)) && { opponent }),
+    ...(!nameKey(existing.venueName).includes(nameKey(venueName)) && { venueName }),
+    ...(isSideKnown && isHome !== existing.isHome && { isHome }),
   };
 }
 
-function changeBetween(existing: Match, match: ImportedMatch): MatchUpdate['kind'] | undefined {
-  if (match.startsAt !== existing.startsAt) return 'move';
+function kindOf(
+  { match, isCalledOff }: Fixture,
+  changes: Changes,
+): MatchUpdate['kind'] | undefined {
+  if (isCalledOff) return 'cancel';
+  if (changes.startsAt) return 'move';
   if (match.teamScore !== undefined) return 'result';
-  const details = ['opponent', 'isHome', 'venueName'] as const;
-  return details.some(field => match[field] !== existing[field]) ? 'details' : undefined;
+  return Object.keys(changes).length > 0 ? 'details' : undefined;
+}
+
+const basicsOf = ({ opponent, startsAt, isHome, venueName }: Match) => ({
+  opponent,
+  startsAt,
+  isHome,
+  venueName,
+});
+
+function updateOf(fixture: Fixture, { existing, isSure }: Pairing): MatchUpdate | undefined {
+  const { match, isCalledOff } = fixture;
+  const found = changesTo(existing, fixture);
+  const kind = kindOf(fixture, found);
+  if (!kind || existing.status !== 'scheduled') return undefined;
+  const changes = isCalledOff ? {} : { ...found, importId: match.importId };
+  return { kind, matchId: existing.id, isSure, was: basicsOf(existing), changes, match };
+}
+
+function asItStands(match: Match): ImportedMatch {
+  if (!isFinished(match)) return basicsOf(match);
+  return { ...basicsOf(match), teamScore: match.teamScore, opponentScore: match.opponentScore };
 }
 
 /** Sorts fixtures into new, changed and already there. A finished or cancelled match never changes. */
@@ -34,31 +59,11 @@ export function compare(fixtures: Fixture[], calendar: Match[], timeZone: string
 
   for (const fixture of fixtures) {
     const pair = pairs.get(fixture);
-    if (!pair) {
-      if (!fixture.isCalledOff) matches.push(fixture.match);
-      continue;
-    }
-    const { existing, isSure } = pair;
-    const {
-      id: matchId,
-      opponent,
-      startsAt,
-      isHome,
-      venueName,
-      teamScore,
-      opponentScore,
-    } = existing;
-    const was = { opponent, startsAt, isHome, venueName };
-    const match = fixture.isCalledOff ? was : mergedWith(existing, fixture);
-    const kind = fixture.isCalledOff ? 'cancel' : changeBetween(existing, match);
-    if (kind && existing.status === 'scheduled')
-      updates.push({ kind, matchId, isSure, was, match });
-    else if (!fixture.isCalledOff)
-      unchanged.push({
-        ...was,
-        teamScore: teamScore ?? undefined,
-        opponentScore: opponentScore ?? undefined,
-      });
+    const update = pair && updateOf(fixture, pair);
+    if (update) updates.push(update);
+    else if (fixture.isCalledOff) continue;
+    else if (pair) unchanged.push(asItStands(pair.existing));
+    else matches.push(fixture.match);
   }
   return { matches, updates, unchanged };
 }

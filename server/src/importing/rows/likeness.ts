@@ -14,6 +14,8 @@ export function likeness(one: string, other: string): number {
 
 /** Whether two name keys may be one team, mistyped or shortened. */
 export function areAlike(one: string, other: string): boolean {
+  const numbers = [one, other].map(key => key.replace(/\D/g, '')).filter(Boolean);
+  if (new Set(numbers).size > 1) return false;
   const isPart = one.includes(other) || other.includes(one);
   return (
     (isPart && Math.min(one.length, other.length) >= SHORTEST_PART) || likeness(one, other) >= ALIKE

@@ -38,6 +38,12 @@ function venueOf(table: Table, row: Row): string {
   return shortened(parts.filter(each => !isBlank(each)).join(', '), 160);
 }
 
+function idOf(cell: string): string | undefined {
+  // The next export may write 12 as 12.0.
+  if (/^\d+(?:\.0+|(?:\.\d+)?e\+\d+)$/i.test(cell)) return String(Number(cell));
+  return isBlank(cell) ? undefined : shortened(cell, 200);
+}
+
 function flawOf(opponent: string | undefined, eventType: string): SkipReason | undefined {
   if (opponent === undefined || isOtherEvent(eventType) || isOtherEvent(opponent))
     return 'not_a_match';
@@ -63,7 +69,7 @@ function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
     side: ourSide ?? (firstSide && place === 1 ? otherSide(firstSide) : firstSide),
     venueName: venueOf(table, row),
     competition: cell('competition'),
-    importId: isBlank(cell('id')) ? undefined : shortened(cell('id'), 200),
+    importId: idOf(cell('id')),
     status: readStatus(...row.cells, ...ticked),
     score: score && {
       figures: score.figures,

@@ -50,7 +50,7 @@ function castKickOff({ byHeader, byCells, columnOf }: Casting) {
   };
   if (dates && holds(dates, isInstant)) return;
   byHeader('time', cell => readTime(cell) ?? readDate(cell)?.clock, 0.2);
-  if (!dates || !holds(dates, cell => readDate(cell)?.clock?.hour))
+  if (!dates || !holds(dates, cell => readDate(cell)?.clock?.hour, 0.8))
     byCells('time', cell => (readClock(cell)?.minute ?? 1) % 5 === 0, mayBeKickOff);
 }
 

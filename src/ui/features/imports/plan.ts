@@ -1,6 +1,5 @@
 import type { Draft } from '@data/sync/writer';
 import type { ImportedMatch, ImportPreview, MatchUpdate } from '@turnout/core/imports/preview';
-import { changedFields } from '@ui/shared/forms/changedFields';
 
 /** What the manager wants done with a match of the preview. */
 export type Decision = { isTaken: boolean; isAnotherMatch: boolean };
@@ -23,16 +22,11 @@ function resultDrafts(id: string, { teamScore, opponentScore }: ImportedMatch): 
   return [{ kind: 'recordResult', id, body: { teamScore, opponentScore } }];
 }
 
-function updateDrafts({ kind, matchId: id, was, match }: MatchUpdate): Draft[] {
+function updateDrafts({ kind, matchId: id, was, changes, match }: MatchUpdate): Draft[] {
   if (kind === 'cancel') return [{ kind: 'cancelMatch', id, body: {} }];
-  const { opponent, startsAt, isHome, venueName } = match;
-  const changes = changedFields(was, { opponent, startsAt, isHome, venueName });
-  const body = {
-    ...changes,
-    // The old pin would lead to the old venue.
-    ...(changes?.venueName && was.venueName && { lat: null, lng: null, mapUrl: null }),
-    ...(match.importId && { importId: match.importId }),
-  };
+  // The old pin would lead to the old venue.
+  const isElsewhere = changes.venueName && was.venueName;
+  const body = isElsewhere ? { ...changes, lat: null, lng: null, mapUrl: null } : changes;
   const edit: Draft[] = Object.keys(body).length > 0 ? [{ kind: 'editMatch', id, body }] : [];
   return [...edit, ...resultDrafts(id, match)];
 }

@@ -58,15 +58,14 @@ export function PreviewList({ preview, decisions, onDecide, children }: PreviewL
         />
       );
     }
-    const match = 'kind' in entry ? entry.match : entry;
+    const [match, update] = 'kind' in entry ? [entry.match, entry] : [entry];
     const decision = decisions.get(match);
+    const kept = update && !decision?.isAnotherMatch && { ...update.was, ...update.changes };
     const decide = (next: Decision) => onDecide(match, next);
     return (
       <>
-        <FixtureRow match={match} decision={decision} onDecide={decide} />
-        {'kind' in entry && decision && (
-          <UpdateNote update={entry} decision={decision} onDecide={decide} />
-        )}
+        <FixtureRow match={{ ...match, ...kept }} decision={decision} onDecide={decide} />
+        {update && decision && <UpdateNote update={update} decision={decision} onDecide={decide} />}
       </>
     );
   }

@@ -37,11 +37,11 @@ export function useBatchedSave(onSaved: () => void) {
     try {
       while (work.isRunning && work.saved < total) {
         setProgress({ saved: work.saved, total });
+        // Without a connection the batch waits in the outbox, as far as that has room.
+        if (isOnline && work.saved > 0) isOnline = await drain();
         const batch = groups.slice(work.saved, work.saved + BATCH_SIZE);
         await queue(...batch.flat());
         work.saved += batch.length;
-        // Without a connection the rest waits in the outbox, as far as that has room.
-        if (isOnline && work.saved < total) isOnline = await drain();
       }
       if (work.isRunning) onSaved();
     } catch (error) {
