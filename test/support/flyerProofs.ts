@@ -22,14 +22,14 @@ export const test = journey.extend({
     { scope: 'worker', timeout: 120_000 },
   ],
 
-  /** Draws every template in both sizes from one of the samples, and gives a locator for each. */
+  /** Draws every template in both sizes from one of the samples, and gives their locator. */
   openProofs: async ({ page, proofsUrl }, provide) => {
     await provide(async (sample, locale = 'en-GB') => {
       await page.goto(`${proofsUrl}?${new URLSearchParams({ sample, locale })}`);
       const proofs = page.locator('section');
       await proofs.first().waitFor();
       await page.evaluate(() => document.fonts.ready);
-      return proofs.all();
+      return proofs;
     });
   },
 });

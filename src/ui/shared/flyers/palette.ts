@@ -36,6 +36,11 @@ function blendUntil(color: string, toward: string, isDone: (blended: string) => 
   return steps.find(isDone) ?? toward;
 }
 
+function isReddish(color: string): boolean {
+  const [red, green, blue] = channelsOf(color);
+  return red > 1.4 * green && red > blue;
+}
+
 const reads = (text: string, ground: string) => contrast(text, ground) >= READABLE_CONTRAST;
 
 export function flyerPalette(team: string): FlyerPalette {
@@ -44,6 +49,8 @@ export function flyerPalette(team: string): FlyerPalette {
   const isNearWhite = Math.min(...channelsOf(team)) > 205;
   const onTeam = !reads(WHITE, team) && reads(INK, team) ? INK : readableOn(team);
   const dark = isLight ? '#262A33' : withValue(team, 0.29);
+  // Red turns pink when lightened, so its highlight is gold.
+  const highlight = isReddish(team) ? GOLD : blend(withValue(team, 0.92), WHITE, 0.36);
   const tones = [blend(team, BLACK, isLight ? 0.07 : 0.16), blend(team, WHITE, 0.12)];
   return {
     team,
@@ -53,17 +60,12 @@ export function flyerPalette(team: string): FlyerPalette {
     onBlock: isNearWhite ? WHITE : onTeam,
     dark,
     deep: blend(dark, '#04060A', 0.72),
-    bright: blendUntil(
-      isLight ? team : blend(withValue(team, 0.94), WHITE, 0.3),
-      WHITE,
-      color => contrast(color, dark) >= 5.5,
-    ),
+    bright: blendUntil(isLight ? team : highlight, WHITE, color => contrast(color, dark) >= 5.5),
     strong: isLight ? INK : blendUntil(team, BLACK, color => reads(color, PAPER)),
   };
 }
 
 /** A colour for the opponent that stands apart from the team's. It carries white text. */
 export function rivalColor(team: string): string {
-  const [red, green, blue] = channelsOf(team);
-  return red > 1.4 * green && red > 0.8 * blue ? '#1E40AF' : '#B0123C';
+  return isReddish(team) ? '#1E40AF' : '#B0123C';
 }

@@ -2,7 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { readableOn } from '../theme/colors';
-import { FONTS } from '../theme/tokens';
+import { breadthOf, typefaceFor } from '../theme/typefaces';
 import { initialsOf } from './initials';
 
 type ShieldProps = { name: string; color: string; ink?: string; size: number };
@@ -10,9 +10,8 @@ type ShieldProps = { name: string; color: string; ink?: string; size: number };
 /** A shield with a team's initials, for a team that has no crest. */
 export function Shield({ name, color, ink = readableOn(color), size }: ShieldProps) {
   const initials = initialsOf(name, 3);
-  // Letters that Barlow lacks come from a wider font.
-  const widthPerLetter = /^[0-ž]*$/.test(initials) ? 0.55 : 1;
-  const fontSize = size * Math.min(0.42, 0.52 / ([...initials].length * widthPerLetter));
+  const { style, scale } = typefaceFor(initials, 'display');
+  const fontSize = size * Math.min(0.46 * scale, 0.5 / breadthOf(initials));
   return (
     <View
       aria-hidden
@@ -30,7 +29,7 @@ export function Shield({ name, color, ink = readableOn(color), size }: ShieldPro
           />
         </Svg>
       </View>
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize, color: ink }]}>
+      <Text allowFontScaling={false} style={[style, { fontSize, color: ink }]}>
         {initials}
       </Text>
     </View>
@@ -39,5 +38,4 @@ export function Shield({ name, color, ink = readableOn(color), size }: ShieldPro
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  initials: { fontFamily: FONTS.display },
 });

@@ -10,7 +10,7 @@ import type { Candidate, Person, Subject } from './subject';
 
 /** Longer lists would be too small to read, so their last line counts the rest. */
 const MOST_PLAYERS = 60;
-const MOST_SCORERS = 12;
+const MOST_SCORERS = 10;
 
 type Translate = TFunction<'flyers'>;
 

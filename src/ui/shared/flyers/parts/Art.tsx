@@ -1,4 +1,4 @@
-import { useId, type ReactNode } from 'react';
+import { useContext, useId, type ReactNode } from 'react';
 import Svg, {
   Circle,
   Defs,
@@ -10,18 +10,23 @@ import Svg, {
 } from 'react-native-svg';
 
 import type { Size } from '../canvas';
-import { Layer } from './Box';
+import { Box, Layer } from './Box';
+import { ScaleContext } from './Scaled';
 
 type ArtProps = { size: Size; ground?: string; children?: ReactNode };
 
 /** A drawing from its parent's top left corner. It holds no text, which a capture would set in the wrong font. */
 export function Art({ size: { width, height }, ground, children }: ArtProps) {
+  // A phone keeps each drawing as a bitmap, so a thumbnail's is made no larger than it is shown.
+  const scale = useContext(ScaleContext);
   return (
-    <Layer top={0} left={0}>
-      <Svg width={width} height={height} viewBox={`0 0 ${width} ${height}`}>
-        {!!ground && <Rect width={width} height={height} fill={ground} />}
-        {children}
-      </Svg>
+    <Layer top={0} left={0} width={width} height={height}>
+      <Box transform={scale === 1 ? undefined : [{ scale: 1 / scale }]}>
+        <Svg width={width * scale} height={height * scale} viewBox={`0 0 ${width} ${height}`}>
+          {!!ground && <Rect width={width} height={height} fill={ground} />}
+          {children}
+        </Svg>
+      </Box>
     </Layer>
   );
 }

@@ -20,7 +20,7 @@ const DESIGNS: Record<Sport, Design> = {
   basketball: { sectors: 2, seams: 'M0 0V-50M0 0H50M35-35.5C14-16 14 16 35 35.5' },
   volleyball: {
     sectors: 3,
-    seams: 'M0 0Q-9-27 6-49.6M17.5 3.5Q9-21 24-43.8M31.5 14.5Q28-8 40-30',
+    seams: 'M0 0Q-9-27 6-49.6M17.6 6.3Q8-20 24-43.8M31.3 17.1Q26-9 39-31.3',
   },
   other: { sectors: 1, patches: star([0, 0], 36) },
 };
@@ -32,8 +32,9 @@ export function Ball({ sport, size, color, fill = 'none' }: BallProps) {
   return (
     <Box>
       <Svg width={size} height={size} viewBox="-54 -54 108 108">
+        <Circle r={52.5} fill={fill} />
         <G stroke={color} strokeWidth={size < 60 ? 6 : 2} strokeLinejoin="round">
-          <Circle r={50} fill={fill} />
+          <Circle r={50} fill="none" />
           {Array.from({ length: sectors }, (_, at) => (
             <G key={at} transform={`rotate(${14 + (360 * at) / sectors})`}>
               {!!seams && <Path d={seams} fill="none" />}

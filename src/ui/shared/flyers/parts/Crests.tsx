@@ -27,6 +27,10 @@ export function TeamCrest({ team, size, ground }: TeamCrestProps) {
   );
 }
 
-export function RivalCrest({ content, size }: { content: FlyerContent; size: number }) {
-  return <Shield name={content.opponent} color={rivalColor(content.team.color)} size={size} />;
+type RivalCrestProps = { content: FlyerContent; size: number; isOnOwnColor?: boolean };
+
+export function RivalCrest({ content, size, isOnOwnColor }: RivalCrestProps) {
+  const color = rivalColor(content.team.color);
+  const colors = isOnOwnColor ? { color: WHITE, ink: color } : { color };
+  return <Shield name={content.opponent} size={size} {...colors} />;
 }

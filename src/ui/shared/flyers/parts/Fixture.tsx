@@ -19,12 +19,12 @@ export function Fixture({ content, color, highlight, ...column }: FixtureProps) 
   const { t } = useTranslation('flyers');
   const { opponent, when, venue } = content;
   return (
-    <Box height={FIXTURE_HEIGHT} gap={2}>
+    <Box height={FIXTURE_HEIGHT} gap={4}>
       <FitText
         text={t('art.against', { opponent })}
         color={color}
         size={42}
-        height={44}
+        height={42}
         {...column}
       />
       <FitText
@@ -39,7 +39,7 @@ export function Fixture({ content, color, highlight, ...column }: FixtureProps) 
         text={venue}
         voice="label"
         color={color}
-        size={16}
+        size={18}
         height={30}
         tracking={0.06}
         {...column}

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Size } from '../canvas';
+
+export const ScaleContext = createContext(1);
 
 type ScaledProps = { size: Size; width: number; children: ReactNode };
 
@@ -18,7 +20,9 @@ export function Scaled({ size, width, children }: ScaledProps) {
   };
   return (
     <View aria-hidden testID="artwork" style={[styles.frame, { width, height }]}>
-      <View style={[styles.artwork, artwork]}>{children}</View>
+      <View style={[styles.artwork, artwork]}>
+        <ScaleContext value={scale}>{children}</ScaleContext>
+      </View>
     </View>
   );
 }

@@ -13,16 +13,20 @@ const TRIM =
 const FOLDS =
   'M76 38Q73 24 78 11Q68 26 70 50Q71 76 62 95.2Q70 94.4 77 93Q74 66 76 38ZM24 38Q27 24 22 11Q30 24 27.5 44Q27 70 23 93Q26 66 24 38Z';
 
-type ShirtProps = { mark: string; size: number; color: string; ink?: string };
+/** `edge` outlines it, for a ground that may be near its own colour. */
+type ShirtProps = { mark: string; size: number; color: string; ink?: string; edge?: string };
 
-export function Shirt({ mark, size, color, ink = readableOn(color) }: ShirtProps) {
+export function Shirt({ mark, size, color, ink = readableOn(color), edge }: ShirtProps) {
   return (
     <Box width={size} height={size}>
       <Art size={{ width: size, height: size }}>
         <G transform={`scale(${size / 100})`}>
           <Path d={BODY} fill={color} />
           <Path d={FOLDS} fill={BLACK} opacity={0.11} />
-          <Path d={TRIM} fill={ink} opacity={0.55} />
+          <Path d={TRIM} fill={ink} opacity={0.85} />
+          {!!edge && (
+            <Path d={BODY} fill="none" stroke={edge} strokeWidth={2.2} strokeLinejoin="round" />
+          )}
         </G>
       </Art>
       <FitText text={mark} color={ink} size={size * 0.44} width={size * 0.4} />

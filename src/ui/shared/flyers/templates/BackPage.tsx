@@ -164,7 +164,7 @@ export function BackPage(props: LayoutProps) {
                 content={content}
                 width={SIDEBAR - 24}
                 height={story - 50}
-                rowHeight={46}
+                rowHeight={120}
                 color={INK}
                 highlight={palette.strong}
               />

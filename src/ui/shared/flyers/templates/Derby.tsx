@@ -29,7 +29,7 @@ export function Derby({ content, palette, canvas }: LayoutProps) {
   const crest = pick(140, 156);
   const name = {
     voice: 'italic',
-    size: 104,
+    size: 136,
     width: 468 - crest,
     height: corner.height - 8,
   } as const;
@@ -43,7 +43,7 @@ export function Derby({ content, palette, canvas }: LayoutProps) {
           <Path d={rays([270, 0], 22)} fill={INK} opacity={0.1} />
           <Path d={CRACK} fill="none" stroke={INK} strokeWidth={20} />
           <Path d={CRACK} fill="none" stroke={WHITE} strokeWidth={8} />
-          <Path d={star([270, 0], 80, 60, 14)} fill={WHITE} stroke={INK} strokeWidth={6} />
+          <Path d={star([270, 0], 66, 52, 14)} fill={WHITE} stroke={INK} strokeWidth={6} />
         </G>
         <Path d={rectangle(0, footTop, WIDTH, height)} fill={WHITE} />
       </Art>
@@ -68,10 +68,10 @@ export function Derby({ content, palette, canvas }: LayoutProps) {
         <TeamCrest team={content.team} size={crest} ground={palette.team} />
       </Layer>
       <Layer top={middle - 50} left={218} height={100}>
-        <FitText text={t('art.versus')} voice="italic" color={INK} size={84} width={96} />
+        <FitText text={t('art.versus')} voice="italic" color={INK} size={70} width={96} />
       </Layer>
       <Layer {...corner} top={middle + 70}>
-        <RivalCrest content={content} size={crest} />
+        <RivalCrest content={content} size={crest} isOnOwnColor />
         <FitText text={content.opponent} color={WHITE} align="right" {...name} />
       </Layer>
       <Layer top={footTop + 6} left={28} height={pick(94, 110)}>

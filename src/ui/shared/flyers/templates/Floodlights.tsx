@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { G, Path } from 'react-native-svg';
+import { Ellipse, G, Path } from 'react-native-svg';
 
 import { WIDTH } from '../canvas';
 import { WHITE } from '../palette';
 import { Art, Fade, Glow } from '../parts/Art';
+import { Ball } from '../parts/Ball';
 import { Box, Line, Page } from '../parts/Box';
 import { RivalCrest, TeamCrest } from '../parts/Crests';
-import { Pitch } from '../parts/Pitch';
 import { disc, rectangle, repeat } from '../parts/shapes';
 import type { LayoutProps } from '../template';
 import { FitText } from '../text/FitText';
@@ -26,11 +26,15 @@ function Stadium({ content, palette, canvas }: LayoutProps) {
       <Glow x={270} y={horizon - 130} radius={460} color={palette.dark} />
       <Fade d={rectangle(0, horizon, WIDTH, depth)} color={palette.dark} from={0.3} to={1} />
       <Fade d={mowing} color={palette.bright} from={0.01} to={0.12} />
-      <Pitch
-        sport={content.team.sport}
-        place={`translate(270 ${canvas.height}) scale(3.4 ${depth / 180}) rotate(90)`}
-        color={WHITE}
-        opacity={0.16}
+      <Ellipse
+        cx={270}
+        cy={horizon + depth / 2}
+        rx={330}
+        ry={depth * 0.44}
+        fill="none"
+        stroke={WHITE}
+        strokeOpacity={0.16}
+        strokeWidth={2}
       />
       {['', `translate(${WIDTH} 0) scale(-1 1)`].map(mirror => (
         <G key={mirror} transform={`${mirror} translate(50 ${canvas.pick(34, 56)}) rotate(-22)`}>
@@ -47,7 +51,7 @@ function Stadium({ content, palette, canvas }: LayoutProps) {
 export function Floodlights(props: LayoutProps) {
   const { t } = useTranslation('flyers');
   const { content, palette, canvas } = props;
-  const crest = canvas.pick(164, 190);
+  const crest = canvas.pick(176, 200);
   const name = { color: WHITE, size: 36, width: 216, height: canvas.pick(66, 96) };
   return (
     <>
@@ -74,13 +78,16 @@ export function Floodlights(props: LayoutProps) {
         <Box gap={12}>
           <Line>
             <TeamCrest team={content.team} size={crest} ground={palette.dark} />
-            <FitText
-              text={t('art.versus')}
-              voice="italic"
-              color={palette.bright}
-              size={62}
-              width={274 - crest}
-            />
+            <Box gap={4}>
+              <Ball sport={content.team.sport} size={44} color={palette.deep} fill={WHITE} />
+              <FitText
+                text={t('art.versus')}
+                voice="italic"
+                color={palette.bright}
+                size={62}
+                width={274 - crest}
+              />
+            </Box>
             <RivalCrest content={content} size={crest} />
           </Line>
           <Line gap={58} alignItems="flex-start">

@@ -27,7 +27,7 @@ export function FullTime({ content, palette, canvas }: LayoutProps) {
     size: Math.min(pick(236, 300), 400 / digits),
     width: 204,
   } as const;
-  const foot = pick(126, 170);
+  const foot = pick(144, 200);
   return (
     <>
       <Art size={canvas} ground={palette.team}>
@@ -90,6 +90,7 @@ export function FullTime({ content, palette, canvas }: LayoutProps) {
             content={content}
             width={200}
             height={foot}
+            rowHeight={pick(34, 40)}
             color={palette.onTeam}
             highlight={palette.onTeam}
           />

@@ -2,6 +2,8 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
+import { contrast } from '../../theme/colors';
+import { breadthOf } from '../../theme/typefaces';
 import { WIDTH } from '../canvas';
 import { WHITE } from '../palette';
 import { Art } from '../parts/Art';
@@ -10,36 +12,51 @@ import { Box, Line, Page } from '../parts/Box';
 import { CallUp } from '../parts/CallUp';
 import { TeamCrest } from '../parts/Crests';
 import { Fixture, FIXTURE_HEIGHT } from '../parts/Fixture';
-import { inGroups } from '../parts/grid';
 import { halftone, repeat } from '../parts/shapes';
 import type { LayoutProps } from '../template';
 import { FitText } from '../text/FitText';
-import { breadthOf } from '../text/typefaces';
 
 const COLUMN = 488;
 /** In ems: the room for the ball between two names. */
 const BETWEEN = 1;
 
+/** The contrast that large text needs. */
+const LARGE_TEXT_CONTRAST = 3;
+
+type Act = { id: string; name: string; breadth: number };
+
+const lengthOf = (row: Act[]) => row.reduce((sum, act) => sum + act.breadth + BETWEEN, -BETWEEN);
+/** The height of rows that each span the column. */
+const heightOf = (rows: Act[][]) => rows.reduce((sum, row) => sum + COLUMN / lengthOf(row), 0);
+
+/** Deals the names, longest first, to whichever row is shortest. The largest type comes on top. */
+function inRows(acts: Act[], count: number): Act[][] {
+  const rows = Array.from({ length: count }, (): Act[] => []);
+  for (const act of [...acts].sort((a, b) => b.breadth - a.breadth)) {
+    rows[0]?.push(act);
+    rows.sort((a, b) => lengthOf(a) - lengthOf(b));
+  }
+  return rows;
+}
+
 function Bill({ content, palette, height }: LayoutProps & { height: number }) {
-  const acts = content.players.map(player => ({
-    ...player,
-    breadth: breadthOf(player.name.toUpperCase()),
+  const acts = content.players.map(({ id, name }) => ({
+    id,
+    name,
+    breadth: breadthOf(name.toUpperCase()),
   }));
-  const lengthOf = (row: typeof acts) =>
-    row.reduce((sum, act) => sum + act.breadth + BETWEEN, -BETWEEN);
-  // With this many rows, names that span the column fill the height too.
-  const rowCount = Math.min(
-    acts.length,
-    Math.round(Math.sqrt((lengthOf(acts) * height) / COLUMN / 1.15)) || 1,
-  );
-  const rows = inGroups(acts, rowCount);
-  const naturalHeight = rows.reduce((sum, row) => sum + COLUMN / lengthOf(row), 0);
+  let count = 1;
+  while (count < acts.length && heightOf(inRows(acts, count + 1)) < height) count += 1;
+  const rows = inRows(acts, count);
+  const second =
+    contrast(palette.bright, palette.team) >= LARGE_TEXT_CONTRAST ? palette.bright : palette.onTeam;
   return (
     <Box height={height} justifyContent="space-evenly">
       {rows.map((row, at) => {
         const em = COLUMN / lengthOf(row);
-        const share = (height * em) / naturalHeight;
-        const size = row.length > 1 ? Math.min(em, share) : 190;
+        const share = (0.94 * height * em) / heightOf(rows);
+        const color = at % 2 ? second : palette.onTeam;
+        const size = row.length > 1 ? Math.min(em, share) : 220;
         return (
           <Line key={at} gap={size * 0.2}>
             {row.map(({ id, name, breadth }, place) => (
@@ -51,7 +68,7 @@ function Bill({ content, palette, height }: LayoutProps & { height: number }) {
                   hugs
                   text={name}
                   voice="italic"
-                  color={palette.onTeam}
+                  color={color}
                   size={size}
                   width={breadth * em}
                   height={share}

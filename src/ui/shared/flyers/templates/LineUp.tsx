@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 
+import { contrast } from '../../theme/colors';
 import { WHITE } from '../palette';
 import { Art, Glow } from '../parts/Art';
 import { Box, Line, Page } from '../parts/Box';
@@ -18,11 +19,15 @@ export function LineUp({ content, palette, canvas }: LayoutProps) {
   const { t } = useTranslation('flyers');
   const { team, players } = content;
   const field = { width: canvas.width, height: canvas.pick(432, 574) };
-  const area = { width: 496, height: field.height - 24, shirt: palette.bright, color: WHITE };
+  const area = { width: 496, height: field.height - 24, color: WHITE };
+  const kit =
+    contrast(palette.team, palette.dark) > 2.5
+      ? { shirt: palette.team, ink: palette.onTeam, edge: WHITE }
+      : { shirt: WHITE, ink: palette.strong };
   const stripe = field.height / 11;
   return (
     <Page
-      paddingTop={canvas.inset - 14}
+      paddingTop={canvas.inset - 18}
       paddingBottom={canvas.inset - 22}
       backgroundColor={palette.deep}
     >
@@ -34,7 +39,7 @@ export function LineUp({ content, palette, canvas }: LayoutProps) {
             color={WHITE}
             size={92}
             width={380}
-            height={canvas.pick(72, 84)}
+            height={canvas.pick(76, 90)}
             align="left"
           />
           <FitText
@@ -44,7 +49,7 @@ export function LineUp({ content, palette, canvas }: LayoutProps) {
             size={20}
             tracking={0.16}
             width={380}
-            height={26}
+            height={28}
             align="left"
           />
         </Box>
@@ -66,9 +71,9 @@ export function LineUp({ content, palette, canvas }: LayoutProps) {
           />
         </Art>
         {players.length > 0 ? (
-          <ShirtRows players={players} ink={palette.deep} {...area} />
+          <ShirtRows players={players} {...kit} {...area} />
         ) : (
-          <CallUp {...area} />
+          <CallUp shirt={WHITE} {...area} />
         )}
       </Box>
       <Fixture content={content} width={484} color={WHITE} highlight={palette.bright} />

@@ -25,7 +25,7 @@ export function Pennant({ content, palette, canvas }: LayoutProps) {
   const crest = pick(112, 140);
   const edge = (inset: number) =>
     `M${70 + inset} ${rod}V${ribbon + 80 - inset / 2}L270 ${tip - inset * 1.2}L${470 - inset} ${ribbon + 80 - inset / 2}V${rod}`;
-  const name = { color: palette.onBlock, size: 72, width: 336, height: pick(68, 104) };
+  const name = { color: palette.onBlock, size: 96, width: 336, height: pick(68, 104) };
   const rule = <Box width={90} height={2} backgroundColor={palette.onBlock} />;
   return (
     <>

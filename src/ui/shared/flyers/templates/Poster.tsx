@@ -47,7 +47,7 @@ export function Poster({ content, palette, canvas }: LayoutProps) {
         borderColor={palette.deep}
         backgroundColor={PAPER}
       >
-        <Box flex={1}>
+        <Box flex={1} gap={2}>
           <FitText text={team.name} color={INK} {...name} />
           <FitText text={t('art.against', { opponent })} color={palette.strong} {...name} />
         </Box>
@@ -60,7 +60,7 @@ export function Poster({ content, palette, canvas }: LayoutProps) {
           borderTopWidth={3}
           borderColor={INK}
         >
-          <Box>
+          <Box gap={3}>
             <FitText text={when.longDay} color={INK} size={33} width={306} align="left" />
             <FitText
               text={content.venue || content.side}

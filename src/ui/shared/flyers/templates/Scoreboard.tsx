@@ -15,32 +15,34 @@ import { FitText } from '../text/FitText';
 const CASING = '#06080B';
 const STEEL = '#4A5362';
 
-/** Each digit is seven rows of five bulbs, a bit for each bulb. */
+/** Each digit is seven rows of six bulbs, a bit for each bulb. */
 const DIGITS = [
-  [14, 17, 17, 17, 17, 17, 14],
-  [4, 12, 4, 4, 4, 4, 14],
-  [14, 17, 1, 2, 4, 8, 31],
-  [14, 17, 1, 6, 1, 17, 14],
-  [2, 6, 10, 18, 31, 2, 2],
-  [31, 16, 30, 1, 1, 17, 14],
-  [6, 8, 16, 30, 17, 17, 14],
-  [31, 1, 2, 4, 8, 8, 8],
-  [14, 17, 17, 14, 17, 17, 14],
-  [14, 17, 17, 15, 1, 2, 12],
+  [30, 51, 51, 51, 51, 51, 30],
+  [12, 28, 12, 12, 12, 12, 63],
+  [30, 51, 3, 14, 24, 48, 63],
+  [30, 51, 3, 14, 3, 51, 30],
+  [7, 15, 27, 51, 63, 3, 3],
+  [63, 48, 62, 3, 3, 51, 30],
+  [30, 48, 48, 62, 51, 51, 30],
+  [63, 3, 6, 12, 24, 24, 24],
+  [30, 51, 51, 30, 51, 51, 30],
+  [30, 51, 51, 31, 3, 3, 30],
 ];
+/** A digit and the dark column before it are this many bulbs each way. */
+const CELL = 7;
 
 type BulbsProps = { score: number; places: number; color: string; size: Size };
 
 function Bulbs({ score, places, color, size }: BulbsProps) {
   const digits = [...String(score).padStart(places)].map(digit => DIGITS[parseInt(digit, 10)]);
-  const columns = places * 6 + 1;
-  const step = Math.min(size.width / columns, size.height / 7);
-  const spareRows = Math.floor((size.height / step - 7) / 2);
-  const rows = 7 + 2 * Math.max(0, spareRows);
-  const isLit = (row: number, column: number) =>
-    digits[Math.floor(column / 6)]?.[row - (rows - 7) / 2]?.toString(2).padStart(6, '0')[
-      column % 6
-    ] === '1';
+  const columns = places * CELL + 1;
+  const step = Math.min(size.width / columns, size.height / CELL);
+  const spareRows = Math.max(0, Math.floor((size.height / step - CELL) / 2));
+  const rows = CELL + 2 * spareRows;
+  const isLit = (row: number, column: number) => {
+    const bits = digits[Math.floor(column / CELL)]?.[row - spareRows] ?? 0;
+    return bits.toString(2).padStart(CELL, '0')[column % CELL] === '1';
+  };
   const bulbs = (lit: boolean, radius: number) =>
     repeat(rows, row =>
       repeat(columns, column => {
@@ -95,7 +97,7 @@ function Board({ content, palette, canvas: { pick } }: LayoutProps) {
       <Line gap={4}>
         <Bulbs score={result.teamScore} color={palette.bright} {...bulbs} />
         <Box width={24} height={9} borderRadius={5} backgroundColor={WHITE} />
-        <Bulbs score={result.opponentScore} color="#FF9F2E" {...bulbs} />
+        <Bulbs score={result.opponentScore} color="#DCE4F0" {...bulbs} />
       </Line>
     </Box>
   );

@@ -18,7 +18,7 @@ const NIGHT = '#0C0A05';
 const EDGE = 3;
 
 function Card({ star, palette, width, height }: Size & { star: Star; palette: FlyerPalette }) {
-  const photo = { width, height: Math.round(height * (star.figures.length > 0 ? 0.62 : 0.76)) };
+  const photo = { width, height: Math.round(height * (star.figures.length > 0 ? 0.64 : 0.78)) };
   const size = Math.min(width * 0.19, height * 0.115);
   return (
     <Box padding={EDGE} borderRadius={16} backgroundColor={GOLD}>
@@ -64,10 +64,12 @@ function Card({ star, palette, width, height }: Size & { star: Star; palette: Fl
 export function StarCards({ content, palette, canvas }: LayoutProps) {
   const { t } = useTranslation('flyers');
   const [lead, second, third] = content.stars;
-  const height = canvas.pick(312, 420);
+  const height = canvas.pick(330, 460);
   const pairWidth = second ? 224 : 320;
   const leadCard = { palette, width: third ? 188 : pairWidth, height };
-  const sideCard = third ? { palette, width: 136, height: height * 0.8 } : leadCard;
+  const sideCard = third
+    ? { palette, width: 136, height: height * canvas.pick(0.8, 0.72) }
+    : leadCard;
   return (
     <>
       <Art size={canvas} ground={NIGHT}>

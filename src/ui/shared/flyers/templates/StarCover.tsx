@@ -63,9 +63,9 @@ export function StarCover(props: LayoutProps) {
   const top = margin + 44 + masthead;
   const bottom = footTop - (others.length > 0 ? canvas.pick(96, 116) : 16);
   const hasFigures = lead.figures.length > 0;
-  const photo = Math.min(bottom - top - 14, hasFigures ? 384 : 440);
-  const [x, y] = [hasFigures ? Math.max(340, 140 + photo / 2) : 270, (top + bottom) / 2];
-  const figure = { width: 96, align: 'left' } as const;
+  const photo = Math.min(bottom - top - 14, hasFigures ? 376 : 440);
+  const [x, y] = [hasFigures ? Math.min(330, 512 - photo / 2) : 270, (top + bottom) / 2];
+
   return (
     <>
       <Art size={canvas} ground={PAPER}>
@@ -83,7 +83,7 @@ export function StarCover(props: LayoutProps) {
           isRound
         />
         <Layer
-          right={-6}
+          right={0}
           bottom={0}
           width={84}
           height={84}
@@ -94,18 +94,23 @@ export function StarCover(props: LayoutProps) {
         </Layer>
       </Layer>
       <Layer left={MARGIN} top={top} height={bottom - top} justifyContent="space-evenly">
-        {lead.figures.map(({ count, label }) => (
-          <Box key={label}>
-            <FitText
-              text={count}
-              voice="italic"
-              color={palette.strong}
-              size={canvas.pick(68, 96)}
-              {...figure}
-            />
-            <FitText text={label} color={INK} size={19} tracking={0.06} {...figure} />
-          </Box>
-        ))}
+        <FitText
+          text={content.figuresCaption}
+          color={INK}
+          size={17}
+          width={92}
+          height={36}
+          align="left"
+        />
+        <Figures
+          star={lead}
+          width={96}
+          size={canvas.pick(54, 90)}
+          color={palette.strong}
+          labelColor={INK}
+          align="left"
+          isStacked
+        />
       </Layer>
       <Layer left={MARGIN} top={bottom} height={footTop - bottom} flexDirection="row" gap={12}>
         {others.map(star => (
@@ -126,16 +131,17 @@ export function StarCover(props: LayoutProps) {
               color={palette.strong}
               size={22}
               tracking={0.12}
-              width={280}
+              width={220}
               align="left"
             />
             <FitText
-              text={content.figuresCaption || content.when.date}
+              text={content.team.name}
               voice="label"
               color={INK}
-              size={17}
-              tracking={0.1}
-              width={190}
+              size={19}
+              tracking={0.08}
+              width={250}
+              height={30}
               align="right"
             />
           </Line>

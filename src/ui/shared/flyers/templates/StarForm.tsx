@@ -21,7 +21,9 @@ type BandProps = LayoutProps & { star: Star; height: number; isFlipped: boolean 
 
 function Band({ star, palette, height, isFlipped }: BandProps) {
   const size = { width: WIDTH, height };
-  const photo = Math.min(290, 130 + height * 0.45);
+  const photo = Math.min(290, 104 + height * 0.55);
+  const isTall = height > photo;
+  const nameShare = isTall ? 0.28 : 0.42;
   const lean = Math.min(36, height * 0.16);
   const column = WIDTH - photo - 44;
   const [ground, color] = isFlipped ? [WHITE, palette.deep] : [palette.team, palette.onTeam];
@@ -37,8 +39,9 @@ function Band({ star, palette, height, isFlipped }: BandProps) {
         player={star}
         width={photo}
         height={height}
-        shirt={palette.bright}
-        ink={palette.deep}
+        shirt={palette.team}
+        ink={palette.onTeam}
+        edge={WHITE}
       />
       <Art size={size}>
         <G transform={mirror}>
@@ -50,7 +53,7 @@ function Band({ star, palette, height, isFlipped }: BandProps) {
                 `M${WIDTH + lean - at * 22} 0h${at * 2 - 16}l${-lean} ${height}h${16 - at * 2}Z`,
             )}
             fill={palette.deep}
-            opacity={0.1}
+            opacity={0.07}
           />
           <Path d={`M${photo - 1} 0h6l${-lean} ${height}h-6Z`} fill={palette.deep} />
         </G>
@@ -67,13 +70,14 @@ function Band({ star, palette, height, isFlipped }: BandProps) {
           color={color}
           size={Math.min(104, height * 0.4)}
           width={column}
-          height={height * (star.figures.length > 0 ? 0.42 : 0.8)}
+          height={height * (star.figures.length > 0 ? nameShare : 0.8)}
           align="left"
         />
         <Figures
           star={star}
           width={column}
-          size={Math.min(68, height * 0.33)}
+          size={isTall ? height * 0.15 : Math.min(60, height * 0.33)}
+          isStacked={isTall}
           color={color}
           labelColor={color}
           align="left"
@@ -106,11 +110,12 @@ export function StarForm(props: LayoutProps) {
               align="left"
             />
             <FitText
-              text={content.figuresCaption || content.side}
+              text={[team.name, content.figuresCaption].filter(Boolean).join(' · ')}
+              height={26}
               voice="label"
               color={palette.bright}
               size={17}
-              tracking={0.3}
+              tracking={0.1}
               width={386}
               align="left"
             />

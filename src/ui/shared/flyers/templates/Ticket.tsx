@@ -47,7 +47,7 @@ export function Ticket({ content, palette, canvas }: LayoutProps) {
   const tear = card.height - stub;
   const name = {
     voice: 'italic',
-    size: 96,
+    size: 124,
     width: COLUMN,
     height: canvas.pick(96, 150),
     align: 'left',
@@ -92,7 +92,7 @@ export function Ticket({ content, palette, canvas }: LayoutProps) {
           <TeamCrest team={team} size={86} ground={palette.dark} />
         </Line>
         <Box flex={1} justifyContent="space-evenly">
-          <Box>
+          <Box gap={2}>
             <FitText text={team.name} color={INK} {...name} />
             <FitText text={t('art.against', { opponent })} color={palette.strong} {...name} />
           </Box>

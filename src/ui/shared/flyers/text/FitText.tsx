@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
+import { typefaceFor, type Voice } from '../../theme/typefaces';
 import { inCapitals } from './capitals';
 import { fitLines } from './fitLines';
-import { typefaceFor, type Voice } from './typefaces';
 
 const SLACK_BEFORE = { left: 0, center: 0.5, right: 1 };
 export type Align = keyof typeof SLACK_BEFORE;
@@ -44,10 +44,13 @@ export function FitText({
   const face = typefaceFor(capitals, voice);
   const { lines, fontSize, ...fit } = fitLines(capitals, face, { width, height, size, tracking });
   const pitch = fontSize * face.leading;
-  const frame = { width: hugs ? fit.width : width, height: pitch * lines.length };
+  const frame = {
+    width: hugs ? fit.width : width,
+    height: fontSize * face.depth + pitch * (lines.length - 1),
+  };
   // Phones clip text to its box, so each line gets one that is larger than its letters.
   const [padding, slack] = [fontSize / 4, fontSize * 2];
-  const firstTop = (pitch - fontSize * LINE_BOX) / 2 - fontSize * face.sag;
+  const firstTop = fontSize * ((face.depth - LINE_BOX) / 2 - face.sag);
   const lineStyle = {
     ...face.style,
     color,

@@ -1,11 +1,13 @@
+import { FULL_WIDTH, type Typeface } from '../../theme/typefaces';
 import type { Size } from '../canvas';
-import { FULL_WIDTH, type Typeface } from './typefaces';
 
 /** `size` is the largest font size, and `tracking` the space after each letter in ems. */
 type Room = Size & { size: number; tracking: number };
 type Fit = { lines: string[]; fontSize: number; width: number };
 
-const LONGEST_WHOLE_WORD = 24;
+const LONGEST_WHOLE_WORD = 27;
+/** A letter, with the Japanese marks after it that may not start a line. */
+const LETTER = /.[ーッャュョァィゥェォっゃゅょ々・、。]*/gu;
 /** One more line has to make the letters this much larger. */
 const WORTH_A_LINE = 1.15;
 
@@ -13,7 +15,7 @@ const WORTH_A_LINE = 1.15;
 function piecesOf(text: string): string[] {
   return (text.match(/[^ -]*[ -]|[^ -]+/g) ?? []).flatMap(word => {
     const limit = FULL_WIDTH.test(word) ? LONGEST_WHOLE_WORD / 3 : LONGEST_WHOLE_WORD;
-    return word.length > limit ? [...word] : [word];
+    return word.length > limit ? (word.match(LETTER) ?? []) : [word];
   });
 }
 
@@ -40,7 +42,7 @@ export function fitLines(text: string, face: Typeface, room: Room): Fit {
   const measure = (run: string) =>
     [...run].reduce((sum, letter) => sum + face.widthOf(letter) + room.tracking, 0);
   const largestFor = (count: number) =>
-    Math.min(room.size * face.scale, room.height / (count * face.leading));
+    Math.min(room.size * face.scale, room.height / (face.depth + (count - 1) * face.leading));
   const fitOf = (lines: string[]): Fit => {
     const widest = Math.max(...lines.map(measure));
     const fontSize = Math.min(largestFor(lines.length), room.width / widest);

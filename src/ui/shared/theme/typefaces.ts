@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-import { FONTS } from '../../theme/tokens';
+import { FONTS } from './tokens';
 
 export type Voice = 'display' | 'italic' | 'label';
 
@@ -8,8 +8,9 @@ export type Typeface = {
   style: Pick<TextStyle, 'fontFamily' | 'fontWeight'>;
   /** The size at which it looks as large as Barlow does at 1. */
   scale: number;
-  /** In ems: the distance between lines, and how far capitals sit below the middle of one. */
-  leading: number;
+  /** In ems: the room that one line takes, the step to the next, and how far capitals sit below its middle. */
+depth: number;
+leading: number;
   sag: number;
   widthOf(letter: string): number;
 };
@@ -62,14 +63,15 @@ const BARLOW = { display: FONTS.display, italic: FONTS.displayItalic, label: FON
 
 /** Barlow has only Latin letters. Inter adds Greek and Cyrillic, and the system has the rest. */
 export function typefaceFor(text: string, voice: Voice): Typeface {
-  const wide = { scale: 0.84, leading: 1.2, sag: 0, widthOf: wideWidth };
+  const wide = { scale: 0.84, depth: 1.1, leading: 1.2, sag: 0, widthOf: wideWidth };
   if (OTHER_SCRIPTS.test(text)) return { ...wide, style: { fontWeight: 'bold' } };
   if (GREEK_OR_CYRILLIC.test(text))
     return { ...wide, style: { fontFamily: voice === 'label' ? FONTS.semiBold : FONTS.extraBold } };
-  return {
-    style: { fontFamily: BARLOW[voice] },
+  const hasAccents = text.normalize('NFD') !== text;
+return { style: { fontFamily: BARLOW[voice] },
     scale: 1,
-    leading: voice === 'label' || text.normalize('NFD').match(ACCENTS) ? 1.14 : 0.94,
+    depth: hasAccents ? 1.14 : 1,
+leading: voice === 'label' || hasAccents ? 1.14 : 0.94,
     sag: 0.05,
     widthOf: narrowWidth,
   };
