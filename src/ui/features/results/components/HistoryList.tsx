@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { GroupCell } from '@ui/shared/components/GroupCell';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { SPACE } from '@ui/shared/theme/tokens';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { HistoryItem } from '../hooks/useHistory';
+import type { HistoryFilter, HistoryItem } from '../hooks/useHistory';
 import { useRoomForPictures } from '../hooks/useRoomForPictures';
 import { PastMatchRow } from './PastMatchRow';
 
@@ -38,12 +38,21 @@ function Line({ item, hasPicture }: { item: HistoryItem; hasPicture: boolean }) 
   );
 }
 
-/** The child stands in for an empty list. */
-export function HistoryList({ items, children }: { items: HistoryItem[]; children: ReactElement }) {
+/** The child stands in for an empty list. A new `filter` starts the list again from its top. */
+type HistoryListProps = { items: HistoryItem[]; filter: HistoryFilter; children: ReactElement };
+
+export function HistoryList({ items, filter, children }: HistoryListProps) {
   const { hasPicture, onLayout } = useRoomForPictures();
+  const list = useRef<FlashListRef<HistoryItem>>(null);
+
+  useEffect(() => {
+    list.current?.scrollToTop({ animated: false });
+  }, [filter]);
+
   return (
     <Stack grow onLayout={onLayout}>
       <FlashList
+        ref={list}
         data={items}
         renderItem={({ item }) => <Line item={item} hasPicture={hasPicture} />}
         keyExtractor={item => (item.kind === 'year' ? String(item.year) : item.match.id)}

@@ -32,7 +32,7 @@ export function PastMatchRow({ match, hasPicture }: { match: Match; hasPicture: 
     <Row
       leading={hasPicture && <Crest side={{ name: match.opponent }} size={34} />}
       title={match.opponent}
-      detail={`${formats.day(match.startsAt)} · ${t(match.isHome ? 'side.home' : 'side.away')}`}
+      detail={`${formats.date(match.startsAt)} · ${t(match.isHome ? 'side.home' : 'side.away')}`}
       trailing={<Ending match={match} />}
       onPress={() => navigate('Match', { matchId: match.id })}
     />

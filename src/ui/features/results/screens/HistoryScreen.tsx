@@ -21,8 +21,7 @@ export function HistoryScreen() {
   return (
     <Screen title={t('title')} hasOwnScroll>
       <HistoryFilters years={years} value={filter} onChange={setFilter} />
-      {/* A new filter starts again from the top. */}
-      <HistoryList key={`${filter.year} ${filter.search}`} items={items}>
+      <HistoryList items={items} filter={filter}>
         <EmptyState icon="magnify" title={t('noneFound')}>
           <Button kind="secondary" label={t('showAll')} onPress={clearFilter} />
         </EmptyState>

@@ -9,7 +9,7 @@ import { useNavigator } from '@ui/shared/navigation/routes';
 import { SPACE } from '@ui/shared/theme/tokens';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { ExpenseRow } from './ExpenseRow';
 import { SpendingSummary } from './SpendingSummary';
@@ -26,13 +26,15 @@ export function ExpensesView({ year }: { year: number }) {
 
   if (expenses.length === 0) {
     return (
-      <EmptyState
-        icon="wallet-outline"
-        title={t('empty.title', { year })}
-        message={t('empty.message')}
-      >
-        {addButton}
-      </EmptyState>
+      <ScrollView>
+        <EmptyState
+          icon="wallet-outline"
+          title={t('empty.title', { year })}
+          message={t('empty.message')}
+        >
+          {addButton}
+        </EmptyState>
+      </ScrollView>
     );
   }
   return (

@@ -28,7 +28,7 @@ function MonthBars({ month, scored, conceded, most }: MonthBarsProps) {
       style={styles.month}
     >
       {scored + conceded > 0 && (
-        <Text tone="secondary" allowFontScaling={false} style={styles.total}>
+        <Text tone="accent" allowFontScaling={false} style={styles.total}>
           {scored}
         </Text>
       )}
