@@ -3,6 +3,7 @@ import getPort from 'get-port';
 import { preview } from 'vite';
 
 import { previewConfig } from '../../dev/previewConfig';
+import { storeSignIn } from '../../dev/storeSignIn';
 import type { Switches } from '../../dev/web/switches';
 import { startScratchServer } from './scratchServer';
 
@@ -38,33 +39,6 @@ export async function takeSharedText(page: Page) {
   const shared = await sheet.locator('pre').textContent();
   await sheet.getByRole('button', { name: 'Done' }).click();
   return shared;
-}
-
-/** Stores what a sign-in leaves on a phone, which spares each test the sign-in screen. */
-async function storeSignIn(page: Page, { user, accessToken, refreshToken }, team) {
-  const persisted = state =>
-    JSON.stringify(
-      Object.fromEntries(
-        Object.entries(state).map(([name, value]) => [name, JSON.stringify(value)]),
-      ),
-    );
-  const values = {
-    preferences: persisted({ user }),
-    [`user/${user.id}/memory`]: persisted({ openTeamId: team?.id }),
-  };
-  await page.evaluate(
-    async stored => {
-      localStorage.setItem('keychain', JSON.stringify(stored.tokens));
-      const opening = indexedDB.open('turnout');
-      opening.onupgradeneeded = () => {
-        const store = opening.result.createObjectStore('entries');
-        for (const [key, value] of Object.entries(stored.values)) store.put(value, key);
-      };
-      await new Promise(resolve => (opening.onsuccess = resolve));
-      opening.result.close();
-    },
-    { values, tokens: { userId: user.id, accessToken, refreshToken } },
-  );
 }
 
 export const test = base.extend({
