@@ -17,6 +17,7 @@ test('finds the teams, the side and the score in a title', async () => {
     { 'Thursday FC vs Rovers (Away)': 'A Rovers' },
     { 'Thursday FC vs Rovers (W) (15:00)': 'H Rovers (W)' },
     { '[A] Rovers': 'A Rovers', 'Game vs City': 'H City', '@ Albion': 'A Albion' },
+    { 'Thursday FC - Elite Training Academy': 'H Elite Training Academy' },
     { 'Auswärtsspiel gegen Rovers': 'A Rovers' },
     { 'Match Thursday FC - Rovers': 'H Rovers', 'Match City - Thursday FC': 'A City' },
     { 'Thursday FC vs Rovers - Park': 'H Rovers', 'Rovers vs Thursday FC at Dome': 'A Rovers' },
@@ -82,14 +83,18 @@ test('reports all-day, cancelled, undated and other events', async () => {
     match('DTSTART:20270206T150000', 'DESCRIPTION:A line', 'that was never folded', ''),
     match('DTSTART;VALUE=DATE:20270213'),
     match('DTSTART:20270220T150000', 'STATUS:CANCELLED'),
+    event('SUMMARY:POSTPONED Thursday FC vs City', 'DTSTART:20270227T150000'),
     match('DTSTART:soon'),
+    event('SUMMARY:Thursday FC - Picture day', 'DTSTART:20270215T190000'),
     event('SUMMARY:Training - Main hall', 'DTSTART:20270216T190000'),
   );
   assert.deepEqual(await reading(file), [
     '2027-02-06 15:00 H Rovers',
     '! no_time',
     '! cancelled',
+    '! postponed',
     '! no_date',
+    '! not_a_match',
     '! not_a_match',
   ]);
 });

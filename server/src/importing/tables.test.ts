@@ -100,10 +100,30 @@ const SAME_SEASON = {
     '07.11.2026,19:00,City,Rovers,Dome,',
     ',20:30,Atlético,Thursday FC,Dome,3:0',
   ),
+  'columns lined up with spaces': CLEAN.replaceAll(',', '    '),
+  'a date in three columns, and am or pm in another': lines(
+    'Day,Month,Year,Time,AM/PM,Team 1,Team 2,H/A,Venue,Score 1,Score 2',
+    '17,October,2026,3:00,PM,Thursday FC,Rovers,H,Mill Lane,2,1',
+    '7,11,2026,8:30,PM,Thursday FC,Atlético,A,Dome,0,3',
+  ),
+  'a new date beside the old one': lines(
+    'Date,Time,Home,Away,Venue,Score,New date,New time',
+    '17/10/2026,15:00,Thursday FC,Rovers,Mill Lane,2-1,,',
+    '24/10/2026,15:00,Atlético,Thursday FC,Dome,3-0,07/11/2026,20:30',
+  ),
+  'a grid with a column for each pitch': lines(
+    'Date,Time,Mill Lane,Dome',
+    '17/10/2026,15:00,Thursday FC v Rovers (2-1),City v Atlético',
+    '07/11/2026,20:30,Rovers v City,Atlético v Thursday FC (3-0)',
+  ),
+  '"vs" and "@" in a column, with no header': lines(
+    '2026-10-17,15:00,Thursday FC,vs,Rovers,Mill Lane,W 2-1',
+    '2026-11-07,20:30,Thursday FC,@,Atlético,Dome,L 0-3',
+  ),
   'lines from a message': lines(
     'Our fixtures:',
-    'Sat 17 Oct 3pm Thursday FC 2-1 Rovers, Mill Lane',
-    'Sat, 7 Nov - Atlético 3-0 Thursday FC 20:30, Dome',
+    '1. Sat 17 Oct 3pm Thursday FC 2-1 Rovers, Mill Lane',
+    '2. Sat, 7 Nov - Atlético 3-0 Thursday FC 20:30, Dome',
   ),
   'a workbook with real dates and a sheet of notes': workbookOf({
     Notes: [['Pay your subs', 20]],

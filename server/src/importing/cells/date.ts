@@ -26,7 +26,7 @@ const MONTH_NAME = `(?<![a-z])(?<month>${anyOf(...MONTHS.keys())})(?![a-z])`;
 const FULL_YEAR = String.raw`(?<year>(?:19|20)\d\d)`;
 // Two digits are no year when they open a time.
 const YEAR = String.raw`(?<year>(?:19|20)\d\d|\d\d(?![:.]\d| ?(?:[hu]\d*|uhr|[ap]m)\b))(?!\d)`;
-const GAP = "(?: de | del | of |[-/., ']{0,3})";
+const GAP = "(?:[.]? del? | of |[-/., ']{0,3})";
 
 const spelling = (pattern: string, isSwappable = false) => ({
   pattern: new RegExp(pattern),

@@ -4,6 +4,8 @@ import { anyOf, MATCH } from './words';
 
 export type Status = 'postponed' | 'cancelled' | 'unplayed' | 'played';
 
+const LONGEST_PHRASE = 80;
+
 const said = (words: string) => new RegExp(`^${anyOf(MATCH)}?${anyOf(words)}(?:$|due|wegen)`);
 
 const STATUSES: [Status, RegExp][] = [
@@ -36,11 +38,17 @@ export function isStatus(cell: string): boolean {
   return STATUSES.some(([, words]) => words.test(key));
 }
 
+/** Sets a shouted status at either end of a text apart: "POSTPONED A vs B". */
+export const withStatusInBrackets = (text: string) =>
+  text.replace(/^[* ]*[A-Z]{4,}[*!]*(?= )|(?<= )\*{0,3}[A-Z]{4,}[*!]*$/g, word =>
+    isStatus(word) ? `[${word}]` : word,
+  );
+
 /** A status counts only as a phrase of its own: "Cancelled if it rains" calls nothing off. */
 export function readStatus(...cells: string[]): Status | undefined {
   const phrases = cells
-    .flatMap(cell => cell.split(/[:;,|*()[\]]|\s[-–—/]\s/, 4))
-    .filter(Boolean)
+    .flatMap(cell => withStatusInBrackets(cell).split(/[:;,|*()[\]]|\s[-–—/]\s/, 4))
+    .filter(phrase => phrase && phrase.length <= LONGEST_PHRASE)
     .map(nameKey);
   return STATUSES.find(([, words]) => phrases.some(phrase => words.test(phrase)))?.[0];
 }

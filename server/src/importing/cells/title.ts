@@ -2,7 +2,7 @@ import { tidy, withoutEmoji } from '@turnout/core/imports/spelling';
 
 import { readScore, type Score } from './score';
 import { readSide, type Side, type SideReader } from './side';
-import { readStatus } from './status';
+import { readStatus, withStatusInBrackets } from './status';
 import { isBlank, isLabel, isMatchWord, isOtherEvent } from './words';
 
 export type Names = [string, string];
@@ -17,6 +17,8 @@ export type Title = {
   /** From a mark such as "(H)", which speaks of the team whose file it is. */
   ourSide?: Side;
   score?: Score;
+  /** Cut at a dash or a slash, which other events' titles have too. */
+  isVague?: boolean;
 };
 
 const VERSUS = 'vs?\\.?|versus|contra|contre|gegen|gg\\.|contro|tegen';
@@ -38,7 +40,7 @@ const SCORE_BETWEEN = / (?!0\d)(\d{1,3}) ?[-–:x] ?(?!0\d)(\d{1,3}) (?=[\p{L}\d
 const SCORE_AFTER = /[ ,:]+(\d{1,3} ?[-–:] ?\d{1,3})$/;
 const PARTS = /( [-–—|·•] |(?<! ): |, )/;
 
-const looksLikeTime = (text: string) => /^(?:[01]?\d|2[0-3]):[0-5][05](?!\d)/.test(text);
+const looksLikeTime = (text: string) => /^(?:[01]?\d|2[0-3]):(?:00|15|30|45)(?!\d)/.test(text);
 const separatorOf = (text: string) => SEPARATORS.find(({ pattern }) => text.search(pattern) >= 0);
 
 export function cutsAt(text: string, pattern: RegExp): Names[] {
@@ -111,7 +113,7 @@ function withoutDecoration(cell: string): string {
 /** Reads "A vs B", "A - B (2:1)", "A at B" or "vs B". A title that names no teams has no cuts. */
 export function readTitle(cell: string, sideOf: SideReader = readSide): Title {
   const marked = takeBrackets(
-    withoutDecoration(cell).replace(/\((\d+)\) - \((\d+)\)/, '$1-$2'),
+    withStatusInBrackets(withoutDecoration(cell)).replace(/\((\d+)\) - \((\d+)\)/, '$1-$2'),
     sideOf,
   );
   const scored = takeScore(marked.text);
@@ -132,5 +134,6 @@ export function readTitle(cell: string, sideOf: SideReader = readSide): Title {
   const saidSide = first.length > 1 ? sideOf(first) : undefined;
   if (saidSide || isMatchWord(first))
     return { ...title, firstSide: saidSide ?? separator.firstSide, cuts: [['', second]] };
-  return { ...title, firstSide: separator.firstSide, cuts };
+  const { firstSide, isSure } = separator;
+  return { ...title, firstSide, cuts, isVague: !isSure && firstSide === 'home' };
 }

@@ -31,16 +31,19 @@ const isUndecided =
 export const isBlank = (cell: string) => !/[\p{L}\p{N}@]/u.test(cell) || isUndecided(cell);
 
 export const isBye = isOneOf(`bye byeweek nogame nomatch nofixture free freeweek off x{3,} folga
-  descansa descanso libre exempte? repos spielfrei frei freilos riposo riposa vrij bay`);
+  descansa descanso libre exempte? repos spielfrei frei freilos riposo riposa vrij bay
+  (?:easter|christmas|spring|summer|fall|winter)break halfterm holidays? feriado vacances
+  (?:winter|sommer)pause \\w*ferien \\w*vakantie`);
 
 const mentionsMatch = mentions(MATCH);
-const mentionsGathering = mentions(`training practice meeting agm treino reuniao entrenamiento
+const GATHERING = anyOf(`training practice meeting agm treino reuniao entrenamiento
   entreno reunion entrainement besprechung versammlung allenamento riunione vergadering antrenman
   idman toplanti`);
+const NAMES_GATHERING = new RegExp(`^\\W*${GATHERING}\\b|\\b${GATHERING} ?(?:$|[-:(@]|at )`);
 const isPastime = isOneOf('social party other festa fiesta fete feier feest');
 
 export const isOtherEvent = (text: string) =>
-  isPastime(text) || (mentionsGathering(text) && !mentionsMatch(text));
+  isPastime(text) || (NAMES_GATHERING.test(fold(text)) && !mentionsMatch(text));
 
 const mentionsCompetition = mentions(`league cup friendly scrimmage division div round week group
   final playoffs? tournament matchday \\w*liga copa taca amistoso campeonato rodada grupo jornada

@@ -24,10 +24,20 @@ function withoutEmptyEnd(text: string): string {
   return text.slice(0, end);
 }
 
-export function readDelimited(saved: string): Sheet {
+/** Text copied from a PDF or an e-mail lines its columns up with spaces. */
+function withTabsForGaps(text: string): string {
+  const lines = text.slice(0, 2000).split('\n').filter(Boolean);
+  const aligned = lines.filter(
+    line => !/[\t;|]|,.*,/.test(line) && line.split(/[^ ,] {2,}[^ ,]/).length > 2,
+  );
+  return aligned.length > lines.length / 2 ? text.replace(/ {2,}/g, '\t') : text;
+}
+
+export function readDelimited(given: string): Sheet {
+  const saved = withTabsForGaps(given);
   const delimiter = delimiterOf(saved);
   // A quotation mark opens a field only straight after the delimiter.
-  const text = withoutEmptyEnd(saved).replace(new RegExp(`([${delimiter}]) +"`, 'g'), '$1"');
+  const text = withoutEmptyEnd(saved).replace(new RegExp(`([${delimiter}]) {1,20}"`, 'g'), '$1"');
   const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINES });
   const badQuote = errors.find(error => error.type === 'Quotes');
   if (badQuote) refuse('quote_unclosed', { row: (badQuote.row ?? 0) + 1 });

@@ -43,7 +43,7 @@ test("a match follows the file's id", async () => {
   assert.deepEqual(
     await again(
       ['7,2027-02-13 15:00,Rovers', '8,2027-02-20 15:00,Winner of A'],
-      ['7,2027-06-09 15:00,Rovers', '8,2027-02-20 15:00,City'],
+      ['7.0,2027-06-09 15:00,Rovers', '8,2027-02-20 15:00,City'],
     ),
     ['details #1 2027-02-20 15:00 H City', 'move #0 2027-06-09 14:00 H Rovers', '0 unchanged'],
   );

@@ -19,7 +19,7 @@ export type Matchup = {
 
 function scoreIn(table: Table, { row, names }: Matchup, inTitle?: Score): Matchup['score'] {
   const pairs = [
-    ['home', 'homeScore', 'awayScore'],
+    ['home' in table.layout ? 'named' : 'home', 'homeScore', 'awayScore'],
     ['team' in table.layout ? 'named' : 'ours', 'teamScore', 'opponentScore'],
   ] as const;
   for (const [first, ...roles] of pairs) {
@@ -27,8 +27,7 @@ function scoreIn(table: Table, { row, names }: Matchup, inTitle?: Score): Matchu
     if (one !== undefined && other !== undefined) return { figures: [one, other], first };
   }
   const figures = readScore(cellOf(table, row, 'score')) ?? inTitle;
-  const followsNames = names?.[0] && !('opponent' in table.layout);
-  return figures && { figures, first: followsNames ? 'named' : undefined };
+  return figures && { figures, first: names?.[0] ? 'named' : undefined };
 }
 
 export function readMatchups(table: Table): Matchup[] {
@@ -50,7 +49,8 @@ export function readMatchups(table: Table): Matchup[] {
     return rows.map(row => {
       // A question mark keeps a missing home team from reading as "only the opponent is named".
       const nameIn = (role: Side) => takeBrackets(cellOf(table, row, role), sideOf).text || '?';
-      return scored({ row, names: [nameIn('home'), nameIn('away')], firstSide: 'home' });
+      const ourSide = sideOf(cellOf(table, row, 'side'));
+      return scored({ row, names: [nameIn('home'), nameIn('away')], firstSide: 'home', ourSide });
     });
   }
 

@@ -14,7 +14,7 @@ import type { Matchup } from './matchups';
 function dateCells(table: Table, matchups: Matchup[]): Map<Row, string> {
   const games = matchups.filter(({ names }) => names?.some(name => !isBlank(name)));
   const undated = games.filter(({ row }) => !cellOf(table, row, 'date'));
-  const carriesDown = undated.length >= games.length * 0.4;
+  const carriesDown = undated.length >= Math.max(2, games.length * 0.4);
   let [date, playing] = ['', new Set<string>()];
   return new Map(
     matchups.map(({ row, names = [] }) => {

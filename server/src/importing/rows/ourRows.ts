@@ -59,7 +59,9 @@ function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
   const ticked = table.headers.filter((_, index) => isYes(row.cells[index] ?? ''));
   const named = place === 0 ? 'ours' : 'theirs';
   // "Us vs Them (A)" is not in the home-first order that a score beside it may be in.
-  const isOrderOpen = 'score' in table.layout && ourSide === 'away' && place === 0;
+  const saidSide = 'opponent' in table.layout ? firstSide : ourSide;
+  const isOrderOpen = 'score' in table.layout && saidSide === 'away' && place === 0;
+  const isOurView = place === 0 && (isOrderOpen || !names?.[0] || 'opponent' in table.layout);
   const shown = TELLING_ROLES.concat(opponent ? [] : 'eventType').map(cell);
   return {
     row,
@@ -74,7 +76,7 @@ function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
     score: score && {
       figures: score.figures,
       first: score.first === 'named' ? (isOrderOpen ? undefined : named) : score.first,
-      outcome: readOutcome(cell('score')) ?? readOutcome(cell('outcome')),
+      outcome: isOurView ? (readOutcome(cell('score')) ?? readOutcome(cell('outcome'))) : undefined,
     },
   };
 }

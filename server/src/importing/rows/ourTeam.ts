@@ -40,7 +40,7 @@ export const findTeam = (teams: ListedTeam[], name: string) => {
 /** Whether most rows name the opponent alone, so that our own name is not needed. */
 export function listsOpponents(matchups: Matchup[]): boolean {
   const alone = matchups.filter(({ names }) => names?.[0] === '' && isTeamName(names[1]));
-  return alone.length > matchups.filter(namesBoth).length;
+  return alone.length >= Math.max(1, matchups.filter(namesBoth).length);
 }
 
 /** The team that plays in every row. Of two that do, the one with our name. */

@@ -26,7 +26,13 @@ function countNames(all: Names[][]): Map<string, number> {
 
 /** The two teams of each title. Where one title leaves that open, the names in the others decide. */
 export function namesInTitles(titles: Title[]): (Names | undefined)[] {
-  const given = titles.map(title => title.cuts);
+  // Where matches are written with "vs", "Our team - Picture day" is not one.
+  const worded = titles.filter(({ cuts, isVague, score }) => cuts.length > 0 && !isVague && !score);
+  const known = new Set(worded.flatMap(({ cuts }) => cuts.flat()));
+  const usesWords = worded.length > 2 * titles.filter(({ isVague }) => isVague).length;
+  const given = titles.map(({ cuts, isVague }) =>
+    isVague && usesWords ? cuts.filter(names => names.every(name => known.has(name))) : cuts,
+  );
   const all = withoutSharedWord(given.flat().length > 0 ? given : (cutsAtHyphens(titles) ?? given));
   const counts = countNames(all);
   const weight = (names: Names) => names.reduce((sum, name) => sum + (counts.get(name) ?? 0), 0);

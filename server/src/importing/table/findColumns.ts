@@ -54,7 +54,7 @@ function castKickOff({ byHeader, byCells, columnOf }: Casting) {
     byCells('time', cell => (readClock(cell)?.minute ?? 1) % 5 === 0, mayBeKickOff);
 }
 
-function castTeams({ byHeader, byCells, castPair, has, cast }: Casting) {
+function castTeams({ byHeader, byCells, castPair, has, cast, columnOf }: Casting) {
   const isOpen = () => !has('home', 'away', 'opponent', 'title');
   if (isOpen()) castPair(['home', 'away'], namedTeamColumns);
   if (isOpen()) byHeader('opponent', isName);
@@ -66,6 +66,8 @@ function castTeams({ byHeader, byCells, castPair, has, cast }: Casting) {
   if (has('home', 'away')) {
     byHeader('home', hasLetters);
     byHeader('away', hasLetters);
+    // "Team 1" need not be at home.
+    if (headerRank(columnOf('home')?.header ?? '', 'home') !== 0) byHeader('side', readSide);
   } else {
     byHeader('side', cell => readSide(cell) || isYes(cell) || isNo(cell));
     cast('side', free => free.find(tellsSides));

@@ -9,10 +9,10 @@ import { readDate } from '../cells/date';
 import { isBlank } from '../cells/words';
 import { MAX_HEADING_ROWS, refuseTooManyRows, type Row, type Sheet } from '../files/sheet';
 import type { Layout } from './casting';
-import { SAMPLE_SIZE } from './column';
 import { findColumns } from './findColumns';
 import { headerRank } from './headers';
 import { splitLine, withHeadingDates } from './looseRows';
+import { withOneMatchEach, withWholeKickOffs } from './reshape';
 
 /** A sheet's data rows, and which column holds what. `headers` is empty if there is no choice in that. */
 export type Table = { name: string; headers: string[]; rows: Row[]; layout: Layout };
@@ -55,10 +55,10 @@ function markingOverflow(rows: Row[], header: Row): Row[] {
 function dataUnder(header: Row | undefined, rows: Row[]): Row[] {
   if (!header) return withHeadingDates(rows);
   const repeated = header.cells.join();
+  const others = markingOverflow(rows, header).filter(row => row.cells.join() !== repeated);
   // The heading of the first day may stand above the header.
-  return withHeadingDates(
-    markingOverflow(rows, header).filter(row => row.cells.join() !== repeated),
-  ).filter(row => row.number > header.number);
+  const data = withHeadingDates(others).filter(row => row.number > header.number);
+  return withOneMatchEach(header.cells, withWholeKickOffs(header.cells, data));
 }
 
 function tableOf({ name, rows: all }: Sheet, choices: ColumnChoices): Table | undefined {
@@ -78,7 +78,8 @@ export function findTable(sheet: Sheet, choices: ColumnChoices): Table | undefin
     const layout = Object.fromEntries(roles.map((role, index) => [role, index]));
     return { name, rows, headers: [], layout };
   }
-  const opening = rows.slice(0, SAMPLE_SIZE);
-  const hasCells = opening.some(hasDate) && opening.some(row => widthOf(row) > 1);
-  return tableOf(hasCells ? sheet : { name, rows: rows.map(splitLine) }, choices);
+  // Only where no column holds dates are the rows read as typed lines.
+  const table = tableOf(sheet, {});
+  if (table && Object.keys(choices).length === 0) return table;
+  return tableOf(table ? sheet : { name, rows: rows.map(splitLine) }, choices);
 }

@@ -2,7 +2,7 @@ import type { ColumnRole } from '@turnout/core/imports/preview';
 import { fold, nameKey } from '@turnout/core/imports/spelling';
 
 import { AWAY, HOME } from '../cells/side';
-import { anyOf, MATCH } from '../cells/words';
+import { anyOf, isOneOf, MATCH } from '../cells/words';
 import { ZONE_WORDS } from '../cells/zone';
 
 // A header is compared without its spaces, so "Home Team", "home_team" and "Heimmannschaft" all
@@ -79,8 +79,8 @@ const HEADERS: Record<ColumnRole, RegExp[]> = {
   venue: [VENUE, PLACE, PITCH, ADDRESS].map(words => about(words, NAME, MATCH, 'juego gioco')),
   pitch: [about(PITCH, NAME, NUMBER)],
   score: [SETS, RESULT, `${SCORE} ft`].map(words => about(words, MATCH, FINAL)),
-  homeScore: [scoreOf(`${HOME} local ${FIRST}`), about(`fthg hg ${HOME}`)],
-  awayScore: [scoreOf(`${AWAY} ${SECOND}`), about(`ftag ag ${AWAY}`)],
+  homeScore: [scoreOf(`${HOME} local ${FIRST}`), about(`fthg hg hs gl gm ${HOME}`)],
+  awayScore: [scoreOf(`${AWAY} ${SECOND}`), about(`ftag ag as gv ${AWAY}`)],
   teamScore: [scoreOf('our us team for pro favor pour fatti voor'), about('gf pf for us scored')],
   opponentScore: [
     scoreOf(`their them ${OPPONENT} gegen subiti tegen`),
@@ -97,6 +97,18 @@ const HEADERS: Record<ColumnRole, RegExp[]> = {
     about('timezone tz fusohorario zonahoraria fuseauhoraire zeitzone fusoorario tijdzone'),
   ],
   id: [about(both(NUMBER, `${MATCH} event spl`)), about('id uid'), about(`${NUMBER} ${MATCH} #`)],
+};
+
+const NEW = 'new rescheduled revised nova novo nuev[ao] nouvel(?:le)? neue?[rs]? nuov[ao] nieuwe';
+
+/** Columns that complete or replace what the date and time columns say. */
+export const KICK_OFF_PARTS = {
+  day: isOneOf(DAY),
+  month: isOneOf('month mes mois monat mese maand ay'),
+  year: isOneOf('year ano annee jahr anno jaar yil'),
+  half: isOneOf('ampm'),
+  newDate: isOneOf(both(NEW, DATE), 'rescheduled(?:to|for)? movedto verlegtauf'),
+  newTime: isOneOf(both(NEW, TIME)),
 };
 
 const MAX_HEADER_LENGTH = 40;

@@ -11,20 +11,26 @@ const TIME_IN_LINE =
 
 const trimMarks = (text: string) => text.replace(/^[ ,:|–—-]+|[ ,:|–—-]+$/g, '');
 
-/** Cuts a line as people type it, "Sat 14 March 8pm A vs B, Mill Lane", into its cells. */
-export function splitLine(row: Row): Row {
-  const line = row.cells.filter(Boolean).slice(0, 6).join(', ');
-  const words = line.replace(/^(?:[-*•]|\d+\)) /, '').split(' ');
+/** How many of a line's first words are its date. */
+function dateLength(words: string[]): number {
+  const lastOf = (length: number) => words[length - 1] ?? '';
   const isDate = (length: number) =>
-    /[\p{L}\d]/u.test(words[length - 1] ?? '') &&
-    !/^(?:at|the|as?|las?|le)$/i.test(words[length - 1] ?? '') &&
+    !/^(?:at|the|as?|las?|le|[^\p{L}\d]*)$/iu.test(lastOf(length)) &&
     readDate(words.slice(0, length).join(' '))?.strayWords === 0;
 
   let length = MAX_DATE_WORDS;
   while (length > 0 && !isDate(length)) length--;
   // A team's name may open with a word that is a weekday somewhere, as "Sun Valley" does.
-  while (readWeekdays(words[length - 1] ?? '') && isDate(length - 1)) length--;
+  while (readWeekdays(lastOf(length)) && isDate(length - 1)) length--;
+  return length;
+}
 
+/** Cuts a line as people type it, "Sat 14 March 8pm A vs B, Mill Lane", into its cells. */
+export function splitLine(row: Row): Row {
+  const typed = row.cells.filter(Boolean).slice(0, 6).join(', ').split(' ');
+  const hasBullet = /^(?:[-*•]|\d+[.)])$/.test(typed[0] ?? '') && dateLength(typed) === 0;
+  const words = hasBullet ? typed.slice(1) : typed;
+  const length = dateLength(words);
   const rest = words.slice(length).join(' ');
   const [written = '', time = ''] = TIME_IN_LINE.exec(rest) ?? [];
   const others = (readClock(time) ? rest.replace(written, ', ') : rest).split(', ').map(trimMarks);

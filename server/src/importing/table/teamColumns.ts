@@ -12,6 +12,8 @@ import { headerRank, isUnnamed } from './headers';
 /** Home, then away. */
 type Pair = [Column, Column];
 
+const VISITS = /^(?:@|at)$/i;
+
 export const isFigure = (cell: string) => readFigure(cell) !== undefined;
 export const hasLetters = (cell: string) => /\p{L}/u.test(cell) && !/^https?:/.test(cell);
 
@@ -36,9 +38,11 @@ export function tellsSides(column: Column): boolean {
 
 export function opponentBesideSide(columns: Column[]): Column | undefined {
   const side = columns.find(column => tellsSides(column) && new Set(column.values).size > 1);
-  const beside = columns.find(
+  const neighbours = columns.filter(
     column => side && Math.abs(column.index - side.index) === 1 && mayHoldTeams(column),
   );
+  // "@" and "vs" stand before the opponent, and H or A mostly after.
+  const beside = neighbours.at(side?.values.some(cell => VISITS.test(cell)) ? -1 : 0);
   if (!beside || holds(beside, isTitle)) return undefined;
   const isOneOfTwo = columns.some(
     other => Math.abs(other.index - beside.index) === 1 && playEachOther([beside, other]),
@@ -78,7 +82,7 @@ export function unnamedTeamColumns(columns: Column[]): Pair | undefined {
     const right = middle && names.find(({ index }) => index > middle.index);
     return left && right && [left, right];
   };
-  const visiting = around(/^(?:@|at)$/i);
+  const visiting = around(VISITS);
   if (visiting) return [visiting[1], visiting[0]];
 
   const pair = pairsOf(names, names).find(playEachOther) ?? around(/^(?:[vV][sS]\.?|v|x)$/);
