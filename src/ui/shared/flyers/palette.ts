@@ -12,6 +12,7 @@ export const BLACK = '#000000';
 export const PAPER = '#F4F0E6';
 export const INK = '#101318';
 export const GOLD = '#F6C653';
+const CHARCOAL = '#262A33';
 
 export type FlyerPalette = {
   /** The team's own colour, and text on it. */
@@ -46,9 +47,11 @@ const reads = (text: string, ground: string) => contrast(text, ground) >= READAB
 export function flyerPalette(team: string): FlyerPalette {
   // Yellow and its like turn muddy when darkened, so they are set against charcoal.
   const isLight = contrast(team, WHITE) < 2.4;
-  const isNearWhite = Math.min(...channelsOf(team)) > 205;
+  const channels = channelsOf(team);
+  const isNearWhite = Math.min(...channels) > 205;
+  const isGrey = Math.max(...channels) - Math.min(...channels) < 24;
   const onTeam = !reads(WHITE, team) && reads(INK, team) ? INK : readableOn(team);
-  const dark = isLight ? '#262A33' : withValue(team, 0.29);
+  const dark = isLight || isGrey ? CHARCOAL : withValue(team, 0.29);
   // Red turns pink when lightened, so its highlight is gold.
   const highlight = isReddish(team) ? GOLD : blend(withValue(team, 0.92), WHITE, 0.36);
   const tones = [blend(team, BLACK, isLight ? 0.07 : 0.16), blend(team, WHITE, 0.12)];

@@ -14,7 +14,7 @@ import { FitText } from '../text/FitText';
 const LAMPS = repeat(12, at => disc((at % 6) * 13 - 32, Math.floor(at / 6) * 13 - 6, 4.4));
 const BANNER = { width: 480, height: 84 };
 
-function Stadium({ content, palette, canvas }: LayoutProps) {
+function Stadium({ palette, canvas }: LayoutProps) {
   const depth = canvas.pick(205, 310);
   const horizon = canvas.height - depth;
   const mowing = repeat(

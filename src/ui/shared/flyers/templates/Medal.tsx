@@ -79,7 +79,7 @@ export function Medal({ content, palette, canvas }: LayoutProps) {
         )}
       </Layer>
       <Page top={y + radius + 50} paddingBottom={canvas.inset - 12}>
-        <Box>
+        <Box gap={3}>
           <FitText
             text={best ? t('terms:playerOfMatch') : t('art.fullTime')}
             voice="label"

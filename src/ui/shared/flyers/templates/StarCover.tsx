@@ -105,7 +105,7 @@ export function StarCover(props: LayoutProps) {
         <Figures
           star={lead}
           width={96}
-          size={canvas.pick(54, 90)}
+          size={Math.min(90, (bottom - top) * 0.185)}
           color={palette.strong}
           labelColor={INK}
           align="left"

@@ -49,7 +49,7 @@ export function Ticket({ content, palette, canvas }: LayoutProps) {
     voice: 'italic',
     size: 124,
     width: COLUMN,
-    height: canvas.pick(96, 150),
+    height: canvas.pick(88, 138),
     align: 'left',
   } as const;
   const entry = { color: palette.strong, height: canvas.pick(46, 58) };
