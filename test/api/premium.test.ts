@@ -5,6 +5,8 @@ import { DAY, HOUR, MINUTE, shift } from '@turnout/core/time/instants';
 import { addJob } from '@turnout/server/jobs/jobQueue';
 import { storesFrom } from '@turnout/server/premium/stores';
 
+import { apiUser } from '../../dev/apiUser';
+import { startServerProcess } from '../../dev/server/serverProcess';
 import { localReceipt } from '../../dev/standIns/localReceipt';
 import { eventually } from '../support/eventually';
 import { startMockStores, STORE_SETTINGS } from '../support/mockStores';
@@ -55,6 +57,11 @@ async function pass(milliseconds) {
 }
 
 const becomes = (read, wanted) => eventually(async () => assert.equal(await read(), wanted));
+
+function jobFailsWith(message) {
+  const query = 'SELECT FROM graphile_worker.jobs WHERE last_error = $1';
+  return becomes(async () => (await server.pool.query(query, [message])).rowCount > 0, true);
+}
 
 for (const source of ['apple', 'google']) {
   describe(source, async () => {
@@ -133,7 +140,10 @@ for (const source of ['apple', 'google']) {
     });
 
     test('a renewal is picked up ahead of the expiry or at it, and a refund within a day', async () => {
-      const [team, sale] = [await newTeam(buyer), await sell({ until: shift(now, 3 * HOUR) })];
+      const [team, sale] = [
+        await newTeam(buyer),
+        await sell({ until: shift(now, 3 * HOUR), isAcknowledged: true }),
+      ];
       await team.claim(sale);
       for (const [wait, change] of [
         [2 * HOUR, { until: shift(now, 2.5 * HOUR) }],
@@ -186,8 +196,7 @@ test('a Google purchase is acknowledged, also after a failed try', async () => {
   mock.faults.failsToAcknowledge = true;
   const sale = await sell('google');
   assert.equal(await (await newTeam()).claim(sale), sale.until);
-  const failedJobs = 'SELECT FROM graphile_worker.jobs WHERE last_error LIKE $1';
-  await becomes(async () => (await server.pool.query(failedJobs, ['%503%'])).rowCount > 0, true);
+  await jobFailsWith('Google Play answered 503.');
   mock.faults.failsToAcknowledge = false;
   await becomes(() => sale.isAcknowledged, true);
 });
@@ -209,6 +218,27 @@ test('a Google purchase that replaces another takes over its team, and ends it',
   assert.equal(await first.until(), next.until);
   assert.equal(await second.claim(old, { move: true }), '422 purchase_inactive');
   await becomes(() => next.isAcknowledged, true);
+});
+
+test('an outage at the daily check ends nobody’s Premium, and the check is made up for', async () => {
+  const [team, sale] = [await newTeam(), await sell('apple')];
+  const paidUntil = await team.claim(sale);
+  mock.faults.isDown = true;
+  await pass(DAY);
+  await jobFailsWith('The App Store answered 500.');
+  assert.equal(await team.until(), paidUntil);
+
+  sale.until = inDays(60);
+  mock.faults.isDown = false;
+  await becomes(team.until, sale.until);
+});
+
+test('a user’s claims are limited, and nobody else’s with them', async () => {
+  const team = await newTeam(await signUp(server.backend));
+  const guess = { source: 'apple', receipt: 'guess' };
+  for (let tries = 0; tries < 30; tries++) await team.claim(guess);
+  assert.equal(await team.claim(guess), '429 too_many_requests');
+  assert.equal(await (await newTeam()).claim(guess), '422 receipt_invalid');
 });
 
 test('two purchases for one team do not add up', async () => {
@@ -235,12 +265,16 @@ test('no request sets premiumUntil, and a player claims nothing', async () => {
   assert.equal(await team.claim(sale, { premiumUntil, expiresAt: premiumUntil }), sale.until);
 });
 
-test('a store without settings refuses', async context => {
-  const withSettings = { ...stores };
-  context.after(() => Object.assign(stores, withSettings));
-  Object.assign(stores, storesFrom({}, mock.addresses));
+test('the release server grants nothing for the local Billing’s receipt', async context => {
+  const { DATABASE_URL, SMTP_URL, MAIL_FROM } = server.settings;
+  const release = await startServerProcess({ DATABASE_URL, SMTP_URL, MAIL_FROM });
+  context.after(() => release.child.kill() && release.exited);
+
+  const team = await newTeam();
   const local = localReceipt({ purchaseId: '1', buyerId: ana.user.id, paidUntil: inDays(9) });
-  assert.equal(await (await newTeam()).claim(local), '422 store_not_set_up');
+  const { send } = apiUser(release.backend, ana.accessToken);
+  const { status, body } = await send('POST', `${team.path}/entitlement`, local);
+  assert.deepEqual([status, body.code, await team.until()], [422, 'store_not_set_up', null]);
 });
 
 test('half of a store’s settings, or a wrong key, is named in one line', () => {

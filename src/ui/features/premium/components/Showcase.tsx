@@ -1,6 +1,6 @@
 import { useTeam } from '@ui/shared/hooks/useTeam';
-import { PitchLines } from '@ui/shared/team/PitchLines';
-import { themedStyles, usePalette } from '@ui/shared/theme/theme';
+import { Turf } from '@ui/shared/team/Turf';
+import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ export function Showcase<Item>({ items, renderItem, children }: ShowcaseProps<It
   const [width, setWidth] = useState(0);
   return (
     <View style={styles.card}>
-      <PitchLines sport={useTeam().sport} color={usePalette().onHero} opacity={0.07} />
+      <Turf sport={useTeam().sport} />
       <View style={styles.fan} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {PLACES.map(({ share, style }, at) => {
           const item = items[at];

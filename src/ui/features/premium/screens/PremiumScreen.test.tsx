@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { createLocalBilling } from '../../../../../dev/standIns/localBilling';
@@ -6,8 +6,10 @@ import { createMemoryDevice } from '../../../../../test/support/memoryDevice';
 import { setUpTeam } from '../../../../../test/support/people';
 import { showApp } from '../../../../../test/support/showApp';
 
-const press = async name =>
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => void fireEvent.press(control));
+}
 const expectText = async wanted => expect(await screen.findByText(wanted)).toBeOnTheScreen();
 
 async function setUp() {
@@ -21,7 +23,7 @@ async function setUp() {
     store,
     billing,
     isPremium: async (id = club.team.id) =>
-      (await club.manager.call('GET', `/teams/${id}`)).premiumUntil !== null,
+      (await club.manager.call('GET', `/teams/${id}/changes`)).team.premiumUntil !== null,
     async openPremium(options = {}) {
       const app = await showApp(backend, {
         person: club.manager,
@@ -29,7 +31,7 @@ async function setUp() {
         billing,
         ...options,
       });
-      fireEvent.press(await screen.findByRole('tab', { name: 'Stats' }));
+      await press('Stats', 'tab');
       await press('Export reports');
       await press('See Premium');
       return app;
@@ -41,7 +43,7 @@ test('shows the price, the renewal terms and the legal links', async () => {
   const { device } = await (await setUp()).openPremium();
   await expectText('£19.99 a year');
   await expectText(/^Renews each year at £19.99/);
-  fireEvent.press(screen.getByRole('link', { name: 'Terms of use' }));
+  await press('Terms of use', 'link');
   await waitFor(() => expect(device.opened).toEqual(['https://turnout.example/terms']));
 });
 
@@ -116,4 +118,24 @@ test('a payment is found after the app was killed under the store’s sheet', as
   await showApp(backend, { device, billing });
   await expectText('Thursday FC has Premium.');
   expect(await isPremium()).toBe(true);
+});
+
+test('a receipt is sent again while the store is down, and dropped once it is refused', async () => {
+  const { openPremium, backend, billing, isPremium } = await setUp();
+  jest.spyOn(billing, 'purchase').mockResolvedValueOnce({ source: 'apple', receipt: 'unknown' });
+  await openPremium();
+  await press('Buy');
+  await expectText('The store does not know this as a Turnout Premium purchase.');
+
+  const { send } = backend;
+  const storeDown = jest.spyOn(backend, 'send').mockImplementation(async request => {
+    if (!request.path.endsWith('/entitlement')) return send(request);
+    const body = { code: 'store_unavailable', message: '' };
+    return { ...(await send({ ...request, method: 'GET' })), status: 503, body };
+  });
+  await press('Buy');
+  await expectText('Confirming your purchase');
+  expect(await isPremium()).toBe(false);
+  storeDown.mockRestore();
+  await expectText(/^Active until/);
 });

@@ -5,12 +5,12 @@ import { FitText } from '@ui/shared/flyers/text/FitText';
 import { useFormats } from '@ui/shared/i18n/useFormats';
 import { useTranslation } from 'react-i18next';
 
-import { SOFT_WHITE, STRIPE, TABLE, TableRow } from './TableRow';
+import { BlankRows, SOFT_WHITE, stripeAt, TABLE, TableRow } from './TableRow';
 
 type TableProps = { report: ExpenseReport; palette: FlyerPalette };
 
 const LIST_HEIGHT = TABLE.height - 112;
-const TALLEST_ROW = 48;
+const TALLEST_ROW = 54;
 const NOTE = { voice: 'label', color: SOFT_WHITE, size: 14 } as const;
 
 function Totals({ report: { byCategory, total, currency, year }, palette }: TableProps) {
@@ -67,7 +67,7 @@ export function ExpenseTable({ report, palette }: TableProps) {
     <>
       <Box>
         {report.expenses.map(({ id, date, description, category, amount, currency }, at) => (
-          <TableRow key={id} height={height} ground={at % 2 === 0 ? STRIPE : undefined}>
+          <TableRow key={id} height={height} ground={stripeAt(at)}>
             <FitText
               {...NOTE}
               text={formats.date(date)}
@@ -93,6 +93,7 @@ export function ExpenseTable({ report, palette }: TableProps) {
             />
           </TableRow>
         ))}
+        <BlankRows after={report.expenses.length} height={height} room={LIST_HEIGHT} />
       </Box>
       <Totals report={report} palette={palette} />
     </>

@@ -4,11 +4,12 @@ import { Box, Line } from '@ui/shared/flyers/parts/Box';
 import { FitText } from '@ui/shared/flyers/text/FitText';
 import { useTranslation } from 'react-i18next';
 
-import { SOFT_WHITE, STRIPE, TABLE, TableRow } from './TableRow';
+import { BlankRows, SOFT_WHITE, stripeAt, TABLE, TableRow } from './TableRow';
 
 const COLUMN = { rank: 30, name: 274, shirt: 40, figure: 62 };
 const HEAD = 26;
-const TALLEST_ROW = 78;
+const LIST_HEIGHT = TABLE.height - HEAD;
+const TALLEST_ROW = 67;
 const HEADING = { voice: 'label', color: SOFT_WHITE, size: 14, tracking: 0.1 } as const;
 
 export function LeaderTable({ report, palette }: { report: LeaderReport; palette: FlyerPalette }) {
@@ -17,7 +18,7 @@ export function LeaderTable({ report, palette }: { report: LeaderReport; palette
   const [main, other] =
     kind === 'scorers' ? (['goals', 'assists'] as const) : (['assists', 'goals'] as const);
   const headings = { goals: t(`terms:unit.${unit}`), assists: t('terms:unit.assists') };
-  const height = Math.min(TALLEST_ROW, Math.floor((TABLE.height - HEAD) / leaders.length));
+  const height = Math.min(TALLEST_ROW, Math.floor(LIST_HEIGHT / leaders.length));
   const size = 11 + height * 0.34;
 
   return (
@@ -31,12 +32,11 @@ export function LeaderTable({ report, palette }: { report: LeaderReport; palette
       {leaders.map((leader, at) => {
         const { membershipId, rank, playerName, shirtNumber } = leader;
         const ink = (color: string) => (rank === 1 ? palette.deep : color);
-        const stripe = at % 2 === 0 ? STRIPE : undefined;
         return (
           <TableRow
             key={membershipId}
             height={height}
-            ground={rank === 1 ? palette.bright : stripe}
+            ground={rank === 1 ? palette.bright : stripeAt(at)}
           >
             <FitText
               text={rank}
@@ -82,6 +82,7 @@ export function LeaderTable({ report, palette }: { report: LeaderReport; palette
           </TableRow>
         );
       })}
+      <BlankRows after={leaders.length} height={height} room={LIST_HEIGHT} />
     </Box>
   );
 }

@@ -37,7 +37,7 @@ export function ReportSheet({ sheet, width = WIDTH }: { sheet: Sheet; width?: nu
               width={380}
               align="left"
             />
-            <Line gap={12}>
+            <Line gap={4}>
               <FitText
                 hugs
                 text={t(REPORT_TITLES[report.kind])}

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 
 export const TABLE = { width: 476, height: 496 };
 export const SOFT_WHITE = `${WHITE}BF`;
-export const STRIPE = `${WHITE}14`;
 
-type TableRowProps = { height: number; ground?: string; children: ReactNode };
+type TableRowProps = { height: number; ground?: string; children?: ReactNode };
+
+export const stripeAt = (index: number) => (index % 2 === 0 ? `${WHITE}14` : undefined);
 
 export function TableRow({ height, ground, children }: TableRowProps) {
   return (
@@ -21,4 +22,11 @@ export function TableRow({ height, ground, children }: TableRowProps) {
       {children}
     </Line>
   );
+}
+
+/** Carries the stripes of a short table on, until they fill its `room`. */
+export function BlankRows({ after, height, room }: Record<'after' | 'height' | 'room', number>) {
+  return Array.from({ length: Math.floor(room / height) - after }, (_, at) => (
+    <TableRow key={at} height={height} ground={stripeAt(after + at)} />
+  ));
 }
