@@ -1,15 +1,12 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { createLocalBilling } from '../../../../../dev/standIns/localBilling';
 import { createMemoryDevice } from '../../../../../test/support/memoryDevice';
 import { setUpTeam } from '../../../../../test/support/people';
+import { press, pressInSheet } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => void fireEvent.press(control));
-}
 const expectText = async wanted => expect(await screen.findByText(wanted)).toBeOnTheScreen();
 
 async function setUp() {
@@ -31,8 +28,8 @@ async function setUp() {
         billing,
         ...options,
       });
-      await press('Stats', 'tab');
-      await press('Export reports');
+      await press('Stats');
+      fireEvent.press(await screen.findByLabelText('Export reports'));
       await press('See Premium');
       return app;
     },
@@ -43,7 +40,7 @@ test('shows the price, the renewal terms and the legal links', async () => {
   const { device } = await (await setUp()).openPremium();
   await expectText('£19.99 a year');
   await expectText(/^Renews each year at £19.99/);
-  await press('Terms of use', 'link');
+  await press('Terms of use');
   await waitFor(() => expect(device.opened).toEqual(['https://turnout.example/terms']));
 });
 
@@ -101,7 +98,7 @@ test('a subscription that serves another team moves only when its buyer says so'
   await press('Buy');
   await expectText(/already serves Sunday FC/);
   expect([await isPremium(other.id), await isPremium()]).toEqual([true, false]);
-  await press('Move Premium');
+  await pressInSheet('Move Premium');
   await expectText('Thursday FC has Premium.');
   expect([await isPremium(other.id), await isPremium()]).toEqual([false, true]);
 });
