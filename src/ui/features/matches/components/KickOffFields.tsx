@@ -1,4 +1,3 @@
-import { kickOffOf } from '@turnout/core/schedule/matchForm';
 import { MAX_REPEATS } from '@turnout/core/schedule/repeats';
 import { addDaysToDate } from '@turnout/core/time/zone';
 import { Row } from '@ui/shared/components/Row';
@@ -18,6 +17,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MatchFormProps } from '../hooks/useMatchForm';
+import { kickOffOf } from '../matchForm';
 
 function RepeatField({
   form: { control },

@@ -1,10 +1,11 @@
 import type { Match } from '@turnout/core/model/match';
-import { changesOf, formValuesOf, type MatchEntry } from '@turnout/core/schedule/matchForm';
+import { changesOf, type MatchEntry } from '@turnout/core/schedule/matchEntry';
 import { isBigMove } from '@turnout/core/schedule/repeats';
 import { useQueue, useTable, useTeam } from '@ui/shared/hooks/useTeam';
 import { useDialogs } from '@ui/shared/overlays/Dialogs';
 import { useTranslation } from 'react-i18next';
 
+import { formValuesOf } from '../matchForm';
 import { useSeries } from './useSeries';
 
 export function useEditMatch(match: Match) {

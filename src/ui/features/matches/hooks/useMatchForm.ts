@@ -1,7 +1,9 @@
-import { matchForm, type MatchEntry, type MatchFormValues } from '@turnout/core/schedule/matchForm';
+import type { MatchEntry } from '@turnout/core/schedule/matchEntry';
 import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
 import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
 import { useNavigator } from '@ui/shared/navigation/routes';
+
+import { matchForm, type MatchFormValues } from '../matchForm';
 
 export type MatchEditing = {
   initial: MatchFormValues;

@@ -1,14 +1,12 @@
-import {
-  newMatchesOf,
-  suggestedFormValues,
-  type MatchEntry,
-} from '@turnout/core/schedule/matchForm';
+import { newMatchesOf, type MatchEntry } from '@turnout/core/schedule/matchEntry';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useQueue, useTable, useTeam } from '@ui/shared/hooks/useTeam';
 import { useToast } from '@ui/shared/overlays/Toasts';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { suggestedFormValues } from '../matchForm';
 
 export function useNewMatch(date: string | undefined) {
   const { t } = useTranslation('matches');
