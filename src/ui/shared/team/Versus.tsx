@@ -9,6 +9,7 @@ import { Shield } from './Shield';
 
 const CREST_SIZE = 58;
 const RIM = 3;
+const LONG_NAME = 24;
 
 /** The white rim keeps a green shield from vanishing into the hero's green. */
 function RimmedCrest({ side }: { side: Side }) {
@@ -27,6 +28,7 @@ type VersusProps = { team: Side; opponent: string; isOnHero?: boolean; children:
 
 export function Versus({ team, opponent, isOnHero, children }: VersusProps) {
   const sideWidth = isOnHero ? '40%' : '32%';
+  const hasLongName = Math.max(team.name.length, opponent.length) > LONG_NAME;
   const rival = { name: opponent };
   return (
     <Stack gap="xs">
@@ -46,7 +48,7 @@ export function Versus({ team, opponent, isOnHero, children }: VersusProps) {
         {[team, rival].map(({ name }, index) => (
           <Text
             key={index}
-            variant="button"
+            variant={hasLongName ? 'meta' : 'button'}
             tone={isOnHero ? 'onHero' : 'text'}
             centered
             style={[styles.name, { minWidth: sideWidth }]}

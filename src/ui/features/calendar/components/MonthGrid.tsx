@@ -13,15 +13,16 @@ import { usePalette } from '@ui/shared/theme/theme';
 import { SPACE, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Calendar, type CalendarProps, type DateData } from 'react-native-calendars';
 
+import { useSwipe } from '../hooks/useSwipe';
 import { DayCell } from './DayCell';
 
 const A_SUNDAY = '2023-01-01';
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
-// The library's own header takes its words from one global locale.
+// The library's own header, on which its swipe depends, takes its words from one global locale.
 const NoHeader = () => null;
 
 type MonthGridProps = {
@@ -39,6 +40,7 @@ export function MonthGrid({ now, today, day, matchDays, onChoose, onTurn }: Mont
   const formats = useFormats();
   const firstWeekday = firstWeekdayOf(useLocale().country);
   const onDayPress = useCallback((date: DateData) => onChoose(date.dateString), [onChoose]);
+  const swipe = useSwipe(onTurn);
   const month = monthOf(day);
 
   const marks: CalendarProps['markedDates'] = {};
@@ -74,19 +76,21 @@ export function MonthGrid({ now, today, day, matchDays, onChoose, onTurn }: Mont
           </Stack>
         ))}
       </Stack>
-      <Calendar
-        key={month}
-        current={month}
-        firstDay={firstWeekday}
-        hideExtraDays
-        disableMonthChange
-        markedDates={marks}
-        onDayPress={onDayPress}
-        customHeader={NoHeader}
-        dayComponent={DayCell}
-        theme={THEME}
-        style={styles.days}
-      />
+      <View role="radiogroup" aria-label={formats.monthAndYear(month)} {...swipe}>
+        <Calendar
+          key={month}
+          current={month}
+          firstDay={firstWeekday}
+          hideExtraDays
+          disableMonthChange
+          markedDates={marks}
+          onDayPress={onDayPress}
+          customHeader={NoHeader}
+          dayComponent={DayCell}
+          theme={THEME}
+          style={styles.days}
+        />
+      </View>
     </Card>
   );
 }
@@ -99,5 +103,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  days: { paddingLeft: 0, paddingRight: 0 },
+  days: { paddingLeft: 0, paddingRight: 0, userSelect: 'none' },
 });

@@ -1,4 +1,4 @@
-import { isFinished, outcomeOf, type Match } from '@turnout/core/model/match';
+import { isFinished, outcomeOf, type FinishedMatch, type Match } from '@turnout/core/model/match';
 import type { Phase } from '@turnout/core/schedule/phase';
 import { Chip } from '@ui/shared/components/Chip';
 import { Stack } from '@ui/shared/components/Stack';
@@ -10,41 +10,51 @@ import { OUTCOME_TONES } from '@ui/shared/team/OutcomeBadge';
 import { Versus } from '@ui/shared/team/Versus';
 import { useTranslation } from 'react-i18next';
 
-type MatchHeadingProps = { match: Match; phase: Phase };
-
-function Status({ match, phase }: MatchHeadingProps) {
+function ScoreHeading({ match }: { match: FinishedMatch }) {
   const { t } = useTranslation('terms');
-  if (phase === 'upcoming') return null;
-  const outcome = isFinished(match) && outcomeOf(match);
+  const formats = useFormats();
+  const outcome = outcomeOf(match);
   return (
-    <Stack align="center">
-      {outcome && <Chip tone={OUTCOME_TONES[outcome]} label={t(`outcome.${outcome}`)} />}
-      {phase !== 'finished' && <Chip tone={PHASE_TONES[phase]} label={t(`phase.${phase}`)} />}
+    <Stack gap="sm">
+      <Versus team={useTeam()} opponent={match.opponent}>
+        <Text variant="score" centered>{`${match.teamScore}–${match.opponentScore}`}</Text>
+        <Text variant="meta" tone={OUTCOME_TONES[outcome]} centered>
+          {t(`outcome.${outcome}`)}
+        </Text>
+      </Versus>
+      <Text variant="meta" tone="secondary" centered>
+        {`${formats.date(match.startsAt)} · ${formats.time(match.startsAt)}`}
+      </Text>
     </Stack>
   );
 }
 
-export function MatchHeading({ match, phase }: MatchHeadingProps) {
+export function MatchHeading({ match, phase }: { match: Match; phase: Phase }) {
+  const { t } = useTranslation('terms');
+  const team = useTeam();
   const formats = useFormats();
   const { hour12 } = useLocale();
-  const time = formats.time(match.startsAt);
-  const hasScore = isFinished(match);
+  if (isFinished(match)) return <ScoreHeading match={match} />;
   return (
     <Stack gap="sm">
-      <Versus team={useTeam()} opponent={match.opponent}>
+      <Versus team={team} opponent={match.opponent}>
+        {/* "8:00 PM" in the largest type would not fit between the crests. */}
         <Text
-          // "8:00 PM" in the largest type would squeeze the names beside it.
-          variant={hour12 && !hasScore ? 'figure' : 'score'}
+          variant={hour12 ? 'figure' : 'score'}
           tone={phase === 'cancelled' ? 'secondary' : 'text'}
           centered
         >
-          {hasScore ? `${match.teamScore}–${match.opponentScore}` : time}
+          {formats.time(match.startsAt)}
         </Text>
         <Text variant="meta" tone="secondary" centered>
-          {hasScore ? `${formats.date(match.startsAt)}\n${time}` : formats.day(match.startsAt)}
+          {formats[phase === 'resultNeeded' ? 'date' : 'day'](match.startsAt)}
         </Text>
       </Versus>
-      <Status match={match} phase={phase} />
+      {phase !== 'upcoming' && phase !== 'finished' && (
+        <Stack align="center">
+          <Chip tone={PHASE_TONES[phase]} label={t(`phase.${phase}`)} />
+        </Stack>
+      )}
     </Stack>
   );
 }
