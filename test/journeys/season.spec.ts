@@ -140,6 +140,15 @@ test("acceptance 6: a year's stats count that year's matches and goals", async (
   await expect(scorers).toHaveText([/Dev Rao2 matches4$/, /Ana Lima1 match1$/]);
   await expect(page.getByRole('img', { name: 'Feb: 5 for, 3 against' })).toBeVisible();
 
+  await test.step('the year outlasts another tab, and goes to the reports', async () => {
+    await selectYear('2025');
+    await openTab(page, 'Home');
+    await openTab(page, 'Stats');
+    await button(page, 'Export reports').click();
+    await expect(page.getByRole('heading', { name: /2025/ }).first()).toBeVisible();
+    await button(page, 'Back').click();
+  });
+
   await test.step('a player has their figures of all time', async () => {
     await scorers.last().click();
     await expect(figure(page, 'Goals: 6')).toBeVisible();
