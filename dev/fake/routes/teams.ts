@@ -1,4 +1,5 @@
 import { drawInviteCode } from '@turnout/core/model/inviteCode';
+import { byPlayerName } from '@turnout/core/model/membership';
 import { emptyTeamState, membershipOfUser } from '@turnout/core/model/teamState';
 import { parseInput, refuse } from '@turnout/core/refusal';
 import { joinBody, joinTeam, newTeam, newTeamBody } from '@turnout/core/writes/team';
@@ -48,6 +49,10 @@ export function teamRoutes({ teams, enter, save, clock, epoch }: World): FakeRou
       const { code } = parseInput(joinBody, body);
       const team = [...teams.values()].find(({ state }) => state.team.inviteCode === code);
       return { body: admit(team ?? refuse('code_not_found'), user) };
+    },
+    'GET /teams/:teamId/memberships'({ user, teamId }) {
+      const { memberships } = enter(teams.get(teamId), user.id).team.state;
+      return { body: { items: Object.values(memberships).sort(byPlayerName) } };
     },
     'POST /teams/:teamId/invite-code'({ user, teamId }) {
       const { team } = enter(teams.get(teamId), user.id, 'manager');
