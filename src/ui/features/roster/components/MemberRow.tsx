@@ -11,12 +11,13 @@ export function MemberRow({ member }: { member: Membership }) {
   const { t } = useTranslation('terms');
   const { navigate } = useNavigator();
   const factsOf = useMemberFacts();
+  const isManager = managesTeam(member);
   return (
     <Row
       leading={<Avatar player={member} />}
       title={member.playerName}
-      detail={factsOf(member)}
-      trailing={managesTeam(member) && <Chip tone="accent" label={t('role.manager')} />}
+      detail={factsOf(member) || (isManager ? undefined : t('role.player'))}
+      trailing={isManager && <Chip tone="accent" label={t('role.manager')} />}
       onPress={() => navigate('Player', { membershipId: member.id })}
     />
   );

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 export function DeleteTeamButton() {
   const { t } = useTranslation('teams');
   const { confirm } = useDialogs();
-  const { api, store } = useSession();
+  const { api, store, sendOutbox } = useSession();
   const team = useTeam();
   const question = {
     title: t('delete.title', { team: team.name }),
@@ -20,6 +20,8 @@ export function DeleteTeamButton() {
 
   const deletion = useAction(async () => {
     if (!(await confirm(question))) return;
+    // Otherwise each queued write would come back as refused.
+    await sendOutbox();
     await api.call('DELETE', `/teams/${team.id}`);
     store.dispatch(teamForgotten(team.id));
   });

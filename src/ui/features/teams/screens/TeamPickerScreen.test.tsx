@@ -2,9 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam, signUp } from '../../../../../test/support/people';
+import { press, type } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
-
-const tap = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('shows a skeleton, and no empty state, until the teams are known', async () => {
   const backend = createFakeBackend();
@@ -26,7 +25,7 @@ test('says so when it is offline with nothing cached, and lists the teams once i
 
   faults.failure = 'none';
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  fireEvent.press(await screen.findByText('Soccer · 2 players · Player'));
+  await press('Soccer · 2 players · Player');
   expect(await screen.findByText('No upcoming match')).toBeOnTheScreen();
 });
 
@@ -34,15 +33,15 @@ test('a create whose reply was lost makes one team, with what was last typed', a
   const backend = createFakeBackend();
   const person = await signUp(backend);
   const { faults } = await showApp(backend, { person });
-  await tap('Create team');
-  fireEvent.changeText(await screen.findByLabelText('Team name'), 'Thursday');
+  await press('Create team');
+  await type('Team name', 'Thursday');
   faults.failure = 'lostReply';
-  await tap('Create team');
+  await press('Create team');
   await screen.findByText(/This needs a connection/);
 
   faults.failure = 'none';
-  fireEvent.changeText(screen.getByLabelText('Team name'), 'Thursday FC');
-  await tap('Create team');
+  await type('Team name', 'Thursday FC');
+  await press('Create team');
   await screen.findByText('No upcoming match');
   expect((await person.call('GET', '/teams')).items).toMatchObject([{ name: 'Thursday FC' }]);
 });
@@ -50,10 +49,9 @@ test('a create whose reply was lost makes one team, with what was last typed', a
 test('a pasted invitation gives its code', async () => {
   const backend = createFakeBackend();
   await showApp(backend, { person: await signUp(backend) });
-  await tap('Join team');
-  const code = await screen.findByLabelText('Invite code');
-  fireEvent.changeText(
-    code,
+  await press('Join team');
+  await type(
+    'Invite code',
     `Join us on Turnout: ${backend.address}/join/K7PQXM\nOr enter the code.`,
   );
   expect(await screen.findByDisplayValue('K7PQXM')).toBeOnTheScreen();
