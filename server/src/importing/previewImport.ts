@@ -21,7 +21,7 @@ import { findTable, type Table } from './table/findTable';
 
 export type ImportRequest = {
   /** A file's bytes, or pasted text. */
-  file: Buffer | string;
+  file: Uint8Array | string;
   teamName?: string;
   answers?: ImportAnswers;
   columns?: ColumnChoices;

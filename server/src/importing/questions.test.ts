@@ -92,6 +92,8 @@ test('tells an unplayed 0:0 from a draw', async () => {
   ]);
 
   const stale = ['2026-11-07,3:1,', '2026-11-14,0:0,', '2026-11-21,0:0,'];
+  assert.deepEqual(await scores(stale.slice(0, 2)), ['3-1', '0-0']);
+  assert.deepEqual(await scores(stale.with(2, '2027-02-13,0:0,')), ['3-1', '', '', '? goalless']);
   assert.deepEqual(await scores(stale), ['3-1', '', '', '? goalless']);
   assert.deepEqual(await scores(stale, { answers: { goalless: 'draws' } }), ['3-1', '0-0', '0-0']);
   assert.deepEqual(await scores(stale, { team: { sport: 'volleyball' } }), ['3-1', '', '']);

@@ -1,7 +1,4 @@
-import { runInNewContext } from 'node:vm';
-
 import { IMPORT_LIMITS, type ColumnRole } from '@turnout/core/imports/preview';
-import { SECOND } from '@turnout/core/time/instants';
 import ICAL from 'ical.js';
 
 import { parseEvents, textOf, timeOf } from './events';
@@ -9,7 +6,6 @@ import { repeatsOf } from './repeats';
 import { refuseTooManyRows, rowOf, type Row, type Sheet } from './sheet';
 
 const ROLES: ColumnRole[] = ['date', 'timeZone', 'title', 'venue', 'id'];
-const DEADLINE = 5 * SECOND;
 
 /** The date cell and the zone cell. A zone that only the file describes is turned into UTC here. */
 function startCells(start: ICAL.Time | undefined, event: ICAL.Component): string[] {
@@ -53,8 +49,5 @@ function rowsOf(events: ICAL.Component[], now: string): Row[] {
 
 export function readCalendar(text: string, now: string): Sheet {
   if ((text.match(/^BEGIN:VEVENT/gim)?.length ?? 0) > IMPORT_LIMITS.rows) refuseTooManyRows();
-  // The rules of a made-up time zone can keep ical.js searching for ever. Only vm can stop a loop.
-  const read = () => rowsOf(parseEvents(text), now);
-  const rows: Row[] = runInNewContext('read()', { read }, { timeout: DEADLINE });
-  return { name: '', rows, roles: ROLES };
+  return { name: '', rows: rowsOf(parseEvents(text), now), roles: ROLES };
 }

@@ -25,14 +25,14 @@ function readText(saved: string, now: string): Sheet {
   return calendarStart < 0 ? readDelimited(text) : readCalendar(text.slice(calendarStart), now);
 }
 
-async function readSheets(file: Buffer | string, now: string): Promise<Sheet[]> {
+async function readSheets(file: Uint8Array | string, now: string): Promise<Sheet[]> {
   if (typeof file === 'string') return [readText(file, now)];
   if (ZIP_SIGNATURE.equals(file.subarray(0, 4))) return readWorkbook(file);
   return [readText(iconv.decode(file, chardet.detect(file) ?? 'utf8'), now)];
 }
 
 /** The sheets of a file or of pasted text. Its content tells the format, since names mislead. */
-export async function readFile(file: Buffer | string, now: string): Promise<Sheet[]> {
+export async function readFile(file: Uint8Array | string, now: string): Promise<Sheet[]> {
   const sheets = await readSheets(file, now).catch(error => {
     throw error instanceof Refusal ? error : new Refusal('file_damaged');
   });

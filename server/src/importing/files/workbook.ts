@@ -12,7 +12,7 @@ const MAX_PARTS = 1000;
 const MAX_CELLS = 5_000_000;
 
 /** Counts the bytes as they come out, since the sizes that an archive states may be false. */
-function unpack(archive: Buffer): Map<string, Buffer> {
+function unpack(archive: Uint8Array): Map<string, Buffer> {
   const parts = new Map<string, Buffer>();
   let size = 0;
   const unzip = new Unzip(part => {
@@ -59,7 +59,7 @@ function cellText(value: unknown): string {
   return time === '00:00' ? date : `${date} ${time}`;
 }
 
-export async function readWorkbook(archive: Buffer): Promise<Sheet[]> {
+export async function readWorkbook(archive: Uint8Array): Promise<Sheet[]> {
   const parts = unpack(archive);
   if (![...parts.keys()].some(name => name.startsWith('xl/'))) refuse('file_type_unknown');
   const cells = [...parts.values()].reduce((sum, part) => sum + gridSize(part.toString()), 0);

@@ -20,8 +20,9 @@ function dateLength(words: string[]): number {
 
   let length = MAX_DATE_WORDS;
   while (length > 0 && !isDate(length)) length--;
-  // A team's name may open with a word that is a weekday somewhere, as "Sun Valley" does.
-  while (readWeekdays(lastOf(length)) && isDate(length - 1)) length--;
+  // A team's name may open like a weekday or a zone, as "Sun Valley" and "Mt Eden" do.
+  const mayOpenName = (word: string) => readWeekdays(word) ?? /^[MP]t\.?$/.test(word);
+  while (mayOpenName(lastOf(length)) && isDate(length - 1)) length--;
   return length;
 }
 

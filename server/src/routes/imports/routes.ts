@@ -3,12 +3,15 @@ import { refuse } from '@turnout/core/refusal';
 
 import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
-import { previewImport } from '../../importing/previewImport';
+import { createPreviewThread } from '../../importing/thread/previewThread';
 import { requireRole } from '../../teamData/access';
 import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
 import { importForm, readParts } from './form';
 
 export function importRoutes(api: Api, { db, clock }: Dependencies) {
+  const thread = createPreviewThread();
+  api.addHook('onClose', thread.stop);
+
   api.post(
     '/teams/:teamId/import-preview',
     {
@@ -27,7 +30,7 @@ export function importRoutes(api: Api, { db, clock }: Dependencies) {
     },
     async ({ params, body }) => {
       const { team, matches } = await loadRows(db, params.teamId, { matches: ALL_ROWS });
-      return previewImport(body, { team, calendar: Object.values(matches), now: clock() });
+      return thread.preview(body, { team, calendar: Object.values(matches), now: clock() });
     },
   );
 }

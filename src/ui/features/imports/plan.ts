@@ -7,7 +7,8 @@ export type Decisions = ReadonlyMap<ImportedMatch, Decision>;
 
 /** A file with nothing else in common with the calendar is likelier another competition than news. */
 export function firstDecisions({ matches, updates, unchanged }: ImportPreview): Decisions {
-  const isKnownFile = unchanged.length > 0 || updates.length >= matches.length;
+  const isKnownFile =
+    unchanged.length > 0 || updates.some(({ isSure }) => isSure) || matches.length === 0;
   const decisions = new Map<ImportedMatch, Decision>();
   for (const match of matches) decisions.set(match, { isTaken: true, isAnotherMatch: true });
   for (const { match, kind, isSure } of updates) {

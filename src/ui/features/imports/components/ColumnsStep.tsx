@@ -59,7 +59,7 @@ export function ColumnsStep({ failure, preview, onAnswer }: ColumnsStepProps) {
             <SelectField
               key={index}
               label={name || t('columns.unnamed', { number: index + 1 })}
-              hint={example}
+              hint={t('columns.example', { example })}
               options={options}
               value={roleOf(index) ?? UNUSED}
               onChange={role => assign(index, role)}

@@ -1,10 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { inDays, setUpTeam } from '../../../../../test/support/people';
 import { showApp } from '../../../../../test/support/showApp';
 
-const press = async name => fireEvent.press(await screen.findByLabelText(name));
+async function press(name) {
+  const button = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(button));
+}
 
 /** The fake reads no files, so its reply is swapped for a preview of these matches. */
 function previewing(matches) {

@@ -46,6 +46,7 @@ export const imports = {
     correct: 'Correct the columns',
     help: 'Turnout needs the date, and either both teams or the opponent.',
     unnamed: 'Column {{number}}',
+    example: 'For example: {{example}}',
     unused: 'Not used',
   },
   role: {
