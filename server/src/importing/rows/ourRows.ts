@@ -51,17 +51,31 @@ function flawOf(opponent: string | undefined, eventType: string): SkipReason | u
   return isBlank(opponent) ? 'no_opponent' : undefined;
 }
 
+function scoreSeenFrom(place: number, table: Table, matchup: Matchup): OurRow['score'] {
+  const { row, names, firstSide, ourSide, score } = matchup;
+  if (!score) return undefined;
+  const hasOpponentColumn = 'opponent' in table.layout;
+  const named = place === 0 ? 'ours' : 'theirs';
+  // "Us vs Them (A)" is not in the home-first order that a score beside it may be in.
+  const saidSide = hasOpponentColumn ? firstSide : ourSide;
+  const isOrderOpen = 'score' in table.layout && saidSide === 'away' && place === 0;
+  const isOurView = place === 0 && (isOrderOpen || hasOpponentColumn || !names?.[0]);
+  const outcome =
+    readOutcome(cellOf(table, row, 'score')) ?? readOutcome(cellOf(table, row, 'outcome'));
+  const first = score.first === 'named' ? named : score.first;
+  return {
+    figures: score.figures,
+    first: isOrderOpen ? undefined : first,
+    outcome: isOurView ? outcome : undefined,
+  };
+}
+
 /** `place` is where our name stands among the two. */
 function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
-  const { row, names, firstSide, ourSide, score } = matchup;
+  const { row, names, firstSide, ourSide } = matchup;
   const cell = (role: ColumnRole) => cellOf(table, row, role);
   const opponent = names?.[1 - place]?.trim();
   const ticked = table.headers.filter((_, index) => isYes(row.cells[index] ?? ''));
-  const named = place === 0 ? 'ours' : 'theirs';
-  // "Us vs Them (A)" is not in the home-first order that a score beside it may be in.
-  const saidSide = 'opponent' in table.layout ? firstSide : ourSide;
-  const isOrderOpen = 'score' in table.layout && saidSide === 'away' && place === 0;
-  const isOurView = place === 0 && (isOrderOpen || !names?.[0] || 'opponent' in table.layout);
   const shown = TELLING_ROLES.concat(opponent ? [] : 'eventType').map(cell);
   return {
     row,
@@ -73,11 +87,7 @@ function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
     competition: cell('competition'),
     importId: idOf(cell('id')),
     status: readStatus(...row.cells, ...ticked),
-    score: score && {
-      figures: score.figures,
-      first: score.first === 'named' ? (isOrderOpen ? undefined : named) : score.first,
-      outcome: isOurView ? (readOutcome(cell('score')) ?? readOutcome(cell('outcome'))) : undefined,
-    },
+    score: scoreSeenFrom(place, table, matchup),
   };
 }
 

@@ -32,7 +32,7 @@ async function pasteRows(backend) {
   fireEvent.press(await screen.findByRole('tab', { name: 'Calendar' }));
   await press('Import fixtures');
   fireEvent.changeText(await screen.findByLabelText('Or paste the rows'), '13 March vs Rovers');
-  return { faults, saved: async () => (await manager.call('GET', `${path}/matches`)).items };
+  return { faults, saved: async () => (await manager.call('GET', `${path}/changes`)).matches };
 }
 
 test('says that reading needs a connection, and keeps what was pasted', async () => {
