@@ -22,11 +22,13 @@ export async function addJobs(
   jobs: { payload: unknown; key?: string }[],
   { delaySeconds = 0, isBulk = false }: Omit<JobOptions, 'key'> = {},
 ) {
+  // The spec's fields: task, payload, queue, time, attempts, key, priority and flags.
   // In the order of their keys, so that two callers cannot deadlock.
-  await sql`SELECT graphile_worker.add_job(${name}, payload, job_key := key,
-      priority := ${Number(isBulk)}, run_at := now() + make_interval(secs => ${delaySeconds}))
+  await sql`SELECT FROM graphile_worker.add_jobs(ARRAY(
+    SELECT (${name}::text, payload, NULL, now() + make_interval(secs => ${delaySeconds}), NULL,
+      key, ${Number(isBulk)}::int, NULL)::graphile_worker.job_spec
     FROM json_to_recordset(${JSON.stringify(jobs)}) AS given(payload json, key text)
-    ORDER BY key`.execute(db);
+    ORDER BY key))`.execute(db);
 }
 
 export function addJob(
@@ -36,6 +38,13 @@ export function addJob(
   { key, ...options }: JobOptions = {},
 ) {
   return addJobs(db, name, [{ payload, key }], options);
+}
+
+/** A job that has run out of attempts stays for a week, to be looked into. */
+function dropDeadJobs(pool: pg.Pool) {
+  return pool.query(`SELECT FROM graphile_worker.complete_jobs(ARRAY(
+    SELECT id FROM graphile_worker.jobs
+    WHERE attempts >= max_attempts AND updated_at < now() - interval '7 days'))`);
 }
 
 /** Durable jobs in PostgreSQL. Each runs in one process, and again with backoff if it throws. */
@@ -50,15 +59,18 @@ export function createJobQueue(pool: pg.Pool) {
       addJob(db, name, payload, options);
   }
 
+  /** `cron` is in UTC. */
+  function repeat(name: string, cron: string, work: () => Promise<unknown>) {
+    define(name, work);
+    recurring.push({ task: name, match: cron, options: { maxAttempts: 3, jobKey: name } });
+  }
+  repeat('dropDeadJobs', '50 3 * * *', () => dropDeadJobs(pool));
+
   return {
     /** Returns the function that adds such a job. */
     define,
 
-    /** `cron` is in UTC. */
-    repeat(name: string, cron: string, work: () => Promise<unknown>) {
-      define(name, work);
-      recurring.push({ task: name, match: cron, options: { maxAttempts: 3, jobKey: name } });
-    },
+    repeat,
 
     async start(log: FastifyBaseLogger) {
       const logger = new Logger(() => (level, message) => {

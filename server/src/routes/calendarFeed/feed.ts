@@ -12,6 +12,7 @@ import ical, {
   ICalEventTransparency,
   type ICalEventData,
 } from 'ical-generator';
+import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
 import type { Dependencies } from '../../dependencies';
@@ -21,8 +22,10 @@ import { translator } from '../../translator';
 type Subscriber = Pick<User, 'id' | 'locale' | 'reminderMinutes'>;
 
 const PAST_KEPT = 365 * DAY;
+const MAX_EVENTS = 500;
 
-function matchesOf(db: Database, userId: string, since: string) {
+/** Those to come first, so that the limit cuts off the oldest. */
+function matchesOf(db: Database, userId: string, now: string) {
   return db
     .selectFrom('memberships')
     .innerJoin('teams', 'teams.id', 'memberships.teamId')
@@ -31,8 +34,9 @@ function matchesOf(db: Database, userId: string, since: string) {
     .select(['teams.name', 'timeZone', memberAnswer])
     .where('userId', '=', userId)
     .where('active', 'is', true)
-    .where('startsAt', '>', since)
-    .orderBy('startsAt')
+    .where('startsAt', '>', shift(now, -PAST_KEPT))
+    .orderBy(sql`starts_at < ${shift(now, -DAY)}, abs(extract(epoch FROM starts_at - ${now}))`)
+    .limit(MAX_EVENTS)
     .execute();
 }
 

@@ -24,6 +24,7 @@ declare module '../../db/tables' {
 }
 
 export const DELIVERY_JOB = 'deliverTeamMail';
+const RETRIES_AT_ONCE = 1000;
 
 /** The active members whom team mail reaches. */
 export function mailedMembers(db: Database) {
@@ -52,7 +53,7 @@ export async function queueNotices(db: Database, notices: NewNotice[], quietSeco
       AS given("teamId" uuid, "userId" uuid, cause jsonb, "dueAt" timestamptz, "onceKey" text)
     ORDER BY "userId", cause
     ON CONFLICT DO NOTHING RETURNING user_id, team_id`.execute(db);
-  await scheduleDelivery(db, rows, quietSeconds);
+  if (rows.length > 0) await scheduleDelivery(db, rows, quietSeconds);
 }
 
 /** A failed job's own backoff soon grows to hours, which a reminder does not have. */
@@ -63,7 +64,7 @@ export async function retryUnsent(db: Database, now: string) {
     .where(sql<boolean>`NOT sent`)
     .where('dueAt', '<=', shift(now, -MINUTE))
     .execute();
-  await scheduleDelivery(db, waiting);
+  while (waiting.length > 0) await scheduleDelivery(db, waiting.splice(0, RETRIES_AT_ONCE));
 }
 
 /** Takes the unsent notices that no other process holds, oldest first. */
