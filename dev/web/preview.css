@@ -6,6 +6,8 @@ html {
 }
 /* Containment keeps the app's sheets inside the phone. */
 body {
+  display: flex;
+  flex-direction: column-reverse;
   height: 100%;
   margin: 0;
   contain: layout;
@@ -54,18 +56,17 @@ body {
   max-height: 380px;
   justify-self: center;
 }
-.banners {
-  position: fixed;
-  inset: 8px 8px auto;
-  z-index: 10000;
+.banners:not(:empty) {
   display: grid;
   gap: 8px;
+  max-height: 25vh;
+  overflow: auto;
+  padding: 8px;
 }
 .banners > div {
   display: flex;
   border-radius: 16px;
   background: #fff;
-  box-shadow: 0 4px 32px #0008;
 }
 .banners button {
   padding: 12px 16px;

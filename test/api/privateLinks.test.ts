@@ -12,7 +12,8 @@ let server;
 before(async () => (server = await startScratchServer()));
 after(() => server.stop());
 
-const statusesOf = urls => Promise.all(urls.map(async url => (await fetch(url, { method: 'HEAD' })).status));
+const statusesOf = urls =>
+  Promise.all(urls.map(async url => (await fetch(url, { method: 'HEAD' })).status));
 const textAt = async url => (await fetch(url)).text();
 
 describe('an answer link', () => {

@@ -157,6 +157,22 @@ test('an outage delays mail and loses none, yet nothing goes that has become unt
   });
 });
 
+test('a mail that a dead process was sending goes out once its claim has run out', async () => {
+  const { manager, player, match } = await setUp();
+  const claimFor = interval =>
+    server.pool.query(
+      'UPDATE mail_notices SET claimed_until = now() + $1::interval WHERE match_id = $2',
+      [interval, match.id],
+    );
+  await manager.call('POST', `/matches/${match.id}/cancel`);
+  await claimFor('10 minutes');
+  await aMinuteLater();
+  assert.deepEqual(subjectsTo(player), []);
+  await claimFor('0');
+  await aMinuteLater();
+  assert.deepEqual(subjectsTo(player), [`Cancelled: ${FIXTURE}`]);
+});
+
 test('whoever moves up is told, and managers hear once of a late drop-out that leaves them short', async () => {
   const { manager, player, match, recruit, ahead } = await setUp(
     { maxPlayers: 2 },

@@ -1,4 +1,12 @@
-import { button, expect, openTab, setSwitches, takeSharedText, test, text } from '../support/journey';
+import {
+  button,
+  expect,
+  openTab,
+  setSwitches,
+  takeSharedText,
+  test,
+  text,
+} from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { shoot } from '../support/screenshots';
 import { confirmAddress, linkIn, teamMailTo } from '../support/teamMail';
@@ -10,9 +18,11 @@ test('news, reminder settings and the calendar feed', async ({ server, openPhone
   const { team, manager, player, schedule } = await setUpTeam(server.backend);
   const match = await schedule({ ...MILL_LANE, startsAt: eveningIn(2) });
   const series = { ...MILL_LANE, opponent: 'Dock Street', seriesId: crypto.randomUUID() };
-  const [first] = await Promise.all([9, 16, 23, 30].map(day => schedule({ ...series, startsAt: eveningIn(day) })));
+  const [first] = await Promise.all(
+    [9, 16, 23, 30].map(day => schedule({ ...series, startsAt: eveningIn(day) })),
+  );
   const page = await openPhone(player, { team, switches: { notificationPermission: 'refused' } });
-  await button(page, 'Get reminders by email').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Going')).toBeVisible();
   await shoot(page, 'home-out-of-reach');
 
   await openTab(page, 'Settings');
@@ -40,9 +50,18 @@ test('news, reminder settings and the calendar feed', async ({ server, openPhone
 test('the nudge mail and the pages that it leads to', async ({ server, page }) => {
   const { manager, player, schedule } = await setUpTeam(server.backend, { minPlayers: 5 });
   await confirmAddress(server, player);
-  const match = await schedule({ ...MILL_LANE, startsAt: eveningIn(3), notes: 'Bring the white kit' });
+  const match = await schedule({
+    ...MILL_LANE,
+    startsAt: eveningIn(3),
+    notes: 'Bring the white kit',
+  });
   const off = await schedule({ opponent: 'Dock Street', startsAt: eveningIn(10) });
-  await schedule({ opponent: 'Atlético Norte', venueName: 'Park Dome', isHome: false, startsAt: eveningIn(17) });
+  await schedule({
+    opponent: 'Atlético Norte',
+    venueName: 'Park Dome',
+    isHome: false,
+    startsAt: eveningIn(17),
+  });
   await manager.call('PUT', `/matches/${match.id}/attendance`, { response: 'going' });
   await manager.call('POST', `/matches/${match.id}/nudge`);
   await expect.poll(() => teamMailTo(server, player)).toHaveLength(1);
@@ -61,4 +80,13 @@ test('the nudge mail and the pages that it leads to', async ({ server, page }) =
   await expect(page.getByRole('heading')).toHaveText('Team emails are off');
   await page.goto(`${server.appUrl}/answer/ended`);
   await shoot(page, 'page-answer-ended');
+});
+
+test('a manager’s ways to chase', async ({ server, openPhone }) => {
+  const { team, manager, schedule } = await setUpTeam(server.backend);
+  const match = await schedule({ ...MILL_LANE, startsAt: eveningIn(2) });
+  const page = await openPhone(manager, { team, path: `/match/${match.id}` });
+  await button(page, 'Nudge').click();
+  await expect(text(page, 'Share the list instead')).toBeVisible();
+  await shoot(page, 'match-nudge');
 });

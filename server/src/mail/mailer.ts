@@ -7,6 +7,9 @@ import { letterAsHtml, letterAsText, type Letter } from './letter';
 /** Rejects with a MailFailure. */
 export type Mailer = { send(to: string, letter: Letter): Promise<void> };
 
+// Other refusals, such as 530 and 554, point at our own settings.
+const MAILBOX_REFUSALS = [501, 550, 551, 552, 553];
+
 export class MailFailure extends Error {
   readonly code?: string;
   readonly responseCode?: number;
@@ -14,11 +17,11 @@ export class MailFailure extends Error {
   readonly isFinal: boolean;
 
   // SMTP servers quote the address in their replies, and a failed job stores its error's message.
-  constructor({ code, command, responseCode, permanent, message }: NodemailerError) {
+  constructor({ code, command, responseCode, message }: NodemailerError) {
     super(`mail not sent: ${responseCode ? `${command} answered ${responseCode}` : message}`);
     this.code = code;
     this.responseCode = responseCode;
-    this.isFinal = command === 'RCPT TO' && permanent === true;
+    this.isFinal = command === 'RCPT TO' && MAILBOX_REFUSALS.some(reply => reply === responseCode);
   }
 }
 

@@ -90,6 +90,19 @@ a {
   column-gap: 12px;
   font-size: 14px;
 }
+.hero {
+  --accent: #d1fae5;
+  --secondary: #fff;
+  margin: -17px -17px 4px;
+  padding: 16px;
+  border-radius: 16px 16px 0 0;
+  background: linear-gradient(#047857, #064e3b) #047857;
+  color: #fff;
+}
+.hero h2 {
+  font-size: 24px;
+  line-height: 1.3;
+}
 .overline {
   color: var(--accent);
   font-weight: 800;

@@ -19,7 +19,13 @@ const inHours = hours => shift(NOW, hours * HOUR);
 
 /** A team whose members' ids are their names. Ana manages it, and makes every write. */
 function club(fields = {}) {
-  const given = { name: 'Thursday FC', sport: 'soccer', timeZone: 'Europe/London', minPlayers: 2, ...fields };
+  const given = {
+    name: 'Thursday FC',
+    sport: 'soccer',
+    timeZone: 'Europe/London',
+    minPlayers: 2,
+    ...fields,
+  };
   const team = newTeam(given, { id: given.name });
   const memberships = ['Ana', 'Ben', 'Caio', 'Dev', 'Emre', 'Femi'].map(id => ({
     ...newMembership({ id, teamId: team.id, playerName: id, joinedAt: NOW }),
@@ -30,7 +36,10 @@ function club(fields = {}) {
     events: [],
     write(kind, id, body = {}) {
       const before = this.state;
-      this.state = applyPatch(before, applyWrite(before, { kind, id, body }, memberships[0], NOW).patch);
+      this.state = applyPatch(
+        before,
+        applyWrite(before, { kind, id, body }, memberships[0], NOW).patch,
+      );
       this.events.push(...eventsBetween(before, this.state, NOW));
       return this;
     },
@@ -79,7 +88,9 @@ test('what comes due on the server is what the phone schedules', () => {
       const match = { status: 'scheduled', startsAt: inHours(hours) };
       const due = halfHours.map(now => dueReminder(match, recipient, now));
       const sent = due.flatMap((reminder, index) =>
-        reminder && reminder.at !== due[index - 1]?.at ? { kind: reminder.kind, at: halfHours[index] } : [],
+        reminder && reminder.at !== due[index - 1]?.at
+          ? { kind: reminder.kind, at: halfHours[index] }
+          : [],
       );
       assert.deepEqual(sent, remindersFor(match, recipient));
       assert.equal(dueReminder(match, recipient, match.startsAt), undefined);
@@ -102,7 +113,8 @@ test('news is the difference from what the reader last knew, until kick-off', ()
 });
 
 test('a drop-out is news to managers only if it is late and leaves the team short', () => {
-  const twoGoing = (hours, more) => club().schedule('m', hours, more).answer('m', 'going', 'Ben', 'Caio');
+  const twoGoing = (hours, more) =>
+    club().schedule('m', hours, more).answer('m', 'going', 'Ben', 'Caio');
   const withoutBen = team => team.answer('m', 'notGoing', 'Ben');
 
   assert.deepEqual(withoutBen(twoGoing(48)).newsFor('Ana'), ['short']);
@@ -110,11 +122,22 @@ test('a drop-out is news to managers only if it is late and leaves the team shor
   assert.deepEqual(withoutBen(twoGoing(48)).newsFor('Caio'), []);
   assert.deepEqual(withoutBen(twoGoing(48)).answer('m', 'going', 'Dev').newsFor('Ana'), []);
   assert.deepEqual(withoutBen(twoGoing(49)).events, []);
-  assert.deepEqual(twoGoing(48).write('mergeMembers', 'Ben', { intoMembershipId: 'Caio' }).events, []);
-  assert.deepEqual(twoGoing(48).write('editMatch', 'm', { startsAt: inHours(24) }).newsFor('Ana'), ['moved']);
+  assert.deepEqual(
+    twoGoing(48).write('mergeMembers', 'Ben', { intoMembershipId: 'Caio' }).events,
+    [],
+  );
+  assert.deepEqual(
+    twoGoing(48)
+      .write('editMatch', 'm', { startsAt: inHours(24) })
+      .newsFor('Ana'),
+    ['moved'],
+  );
 
   const refilled = withoutBen(twoGoing(48, { maxPlayers: 2 }).answer('m', 'going', 'Dev', 'Emre'));
-  assert.deepEqual(['Ana', 'Dev', 'Emre'].map(name => refilled.newsFor(name)), [[], ['movedUp'], []]);
+  assert.deepEqual(
+    ['Ana', 'Dev', 'Emre'].map(name => refilled.newsFor(name)),
+    [[], ['movedUp'], []],
+  );
 });
 
 test('a cancelled series is one short message, in the team’s time, also on a phone that is new to it', () => {
@@ -122,16 +145,30 @@ test('a cancelled series is one short message, in the team’s time, also on a p
   for (const week of [0, 1, 2, 3, 4]) team.schedule(`m${week}`, 32 + week * 168, { seriesId: 's' });
   const { state } = team.write('cancelMatch', 'm0', { scope: 'following' });
   const bulletins = bulletinsOf(newsOf(eventsOnRecord(state, NOW), state, NOW));
-  const { summary } = noticeTexts(state.team, { locale: 'en-US', hour12: false, timeZone: 'America/New_York' });
+  const { summary } = noticeTexts(state.team, {
+    locale: 'en-US',
+    hour12: false,
+    timeZone: 'America/New_York',
+  });
   const days = [14, 21, 28].map(day => `Thu, Jan ${day} · 20:00 (London time)\n`).join('');
-  assert.deepEqual(bulletins.map(summary), [{ title: 'Cancelled: 5 matches of Thursday FC', body: `${days}and 2 more` }]);
+  assert.deepEqual(bulletins.map(summary), [
+    { title: 'Cancelled: 5 matches of Thursday FC', body: `${days}and 2 more` },
+  ]);
 });
 
 test('the group-chat list is numbered in the order of answering', () => {
-  const team = club({ minPlayers: 4 }).schedule('Rovers', 32, { maxPlayers: 2, venueName: 'Mill Lane' });
-  const { state } = team.answer('Rovers', 'going', 'Dev', 'Ana', 'Ben').answer('Rovers', 'notGoing', 'Emre');
+  const team = club({ minPlayers: 4 }).schedule('Rovers', 32, {
+    maxPlayers: 2,
+    venueName: 'Mill Lane',
+  });
+  const { state } = team
+    .answer('Rovers', 'going', 'Dev', 'Ana', 'Ben')
+    .answer('Rovers', 'notGoing', 'Emre');
   assert.equal(
-    noticeTexts(state.team, { locale: 'en-US', hour12: false }).chatList(state, state.matches.Rovers),
+    noticeTexts(state.team, { locale: 'en-US', hour12: false }).chatList(
+      state,
+      state.matches.Rovers,
+    ),
     [
       'Thursday FC v Rovers\nThu, Jan 14 · 20:00 · Mill Lane',
       'Going (2)\n1. Dev\n2. Ana',

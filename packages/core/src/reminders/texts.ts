@@ -58,15 +58,12 @@ export function noticeTexts(
     }
   }
 
-  const details = (notice: Notice): string[] =>
-    [whenAndWhere(notice.match), remark(notice)].flatMap(line => line || []);
-
   /** A bulletin in the few lines that a notification has. */
   function summary(bulletin: Bulletin): { title: string; body: string } {
     const unlisted = bulletin.length - MAX_LISTED;
     const lines =
       bulletin.length === 1
-        ? details(bulletin[0])
+        ? [whenAndWhere(bulletin[0].match), remark(bulletin[0])].filter(Boolean)
         : bulletin.slice(0, MAX_LISTED).map(({ match }) => whenAndWhere(match));
     if (unlisted > 0) lines.push(t('andMore', { count: unlisted }));
     return { title: title(bulletin), body: lines.join('\n') };
@@ -95,5 +92,5 @@ export function noticeTexts(
       .join('\n\n');
   }
 
-  return { fixture, title, details, summary, chatList };
+  return { fixture, kickOff, title, remark, summary, chatList };
 }

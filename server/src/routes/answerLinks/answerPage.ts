@@ -66,7 +66,7 @@ function matchCard(match: Match, view: View): Html {
   const isOn = match.status === 'scheduled';
   const map = isOn && mapsLink(match);
   return html`<section class="card" ${match.id === view.matchId && html`id="match"`}>
-    <div>
+    <div ${isOn && html`class="hero"`}>
       <p class="overline">${kickOff(match.startsAt)}</p>
       <h2>${match.opponent}</h2>
       <p class="secondary">

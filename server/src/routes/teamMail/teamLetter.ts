@@ -20,13 +20,14 @@ export function teamLetter(bulletin: Bulletin, { team, reader, urls }: Setting):
   const [{ kind, match }] = bulletin;
 
   function panel(notice: Notice) {
-    const heading = texts.fixture(notice.match);
-    const lines = texts.details(notice);
-    if (kind === 'cancelled') return { heading, lines };
-    const url = mapsLink(notice.match);
+    const { startsAt, venueName, notes } = notice.match;
+    const isOn = kind !== 'cancelled';
+    const url = isOn && mapsLink(notice.match);
+    // A single match is named in the subject.
+    const fixture = bulletin.length > 1 && texts.fixture(notice.match);
     return {
-      heading,
-      lines: [...lines, notice.match.notes].filter(Boolean),
+      heading: texts.kickOff(startsAt),
+      lines: [fixture, venueName, isOn && notes, texts.remark(notice)].flatMap(line => line || []),
       link: url ? { label: t('map'), url } : undefined,
     };
   }

@@ -50,9 +50,10 @@ export function ChaseButtons({ match }: { match: Match }) {
   const share = useAction(() =>
     sharing.shareText(noticeTexts(state.team, reader).chatList(state, match)),
   );
-  if (phaseOf(match, useNow([match.startsAt])) !== 'upcoming') return null;
+  const now = useNow([match.startsAt]);
+  if (me.role !== 'manager' || phaseOf(match, now) !== 'upcoming') return null;
 
-  const canNudge = me.role === 'manager' && turnout.noAnswer.some(({ id }) => id !== me.id);
+  const canNudge = turnout.noAnswer.some(({ id }) => id !== me.id);
   return (
     <Stack row wrap gap="sm">
       <Button

@@ -16,10 +16,7 @@ export function CalendarFeedScreen() {
   const { address, add, share, replace, stop } = useCalendarFeed();
 
   const footer = (
-    <>
-      <Button icon="calendar-plus" label={t('feed.add')} isBusy={add.isRunning} onPress={add.run} />
-      <Button kind="quiet" label={t('feed.share')} isBusy={share.isRunning} onPress={share.run} />
-    </>
+    <Button icon="calendar-plus" label={t('feed.add')} isBusy={add.isRunning} onPress={add.run} />
   );
   return (
     <Screen title={t('feed.title')} footer={footer}>
@@ -45,18 +42,13 @@ export function CalendarFeedScreen() {
         <Row icon="map-marker-outline" title={t('feed.place')} detail={t('feed.placeDetail')} />
         <Row icon="alarm" title={t('feed.alarm')} detail={t(`lead.minutes${reminderMinutes}`)} />
       </RowGroup>
-      {!!address && (
-        <RowGroup>
-          <Row icon="refresh" title={t('feed.replace')} trailing={null} onPress={replace.run} />
-          <Row
-            icon="link-variant-off"
-            title={t('feed.stop')}
-            trailing={null}
-            isDestructive
-            onPress={stop.run}
-          />
-        </RowGroup>
-      )}
+      <RowGroup>
+        <Row icon="share-variant-outline" title={t('feed.share')} onPress={share.run} />
+        {!!address && <Row icon="refresh" title={t('feed.replace')} onPress={replace.run} />}
+        {!!address && (
+          <Row icon="link-variant-off" title={t('feed.stop')} isDestructive onPress={stop.run} />
+        )}
+      </RowGroup>
     </Screen>
   );
 }

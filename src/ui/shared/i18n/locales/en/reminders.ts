@@ -44,7 +44,7 @@ export const reminders = {
     title: 'Calendar feed',
     rowDetail: 'Your matches in your own calendar',
     headline: 'Every match in your calendar',
-    message: 'Subscribe once, and the matches of all your teams follow.',
+    message: 'Subscribe once, for all your teams.',
     updates: 'Stays up to date',
     updatesDetail: 'Changes arrive when your calendar refreshes, which can take some hours',
     place: 'Place and your answer',
