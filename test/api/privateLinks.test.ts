@@ -188,7 +188,7 @@ describe('the calendar feed', () => {
     const own = await setUpTeam(server.backend);
     const second = await setUpTeam(server.backend, { name: 'Sunday FC' });
     const { player } = own;
-    await own.schedule();
+    for (const days of [-91, 1]) await own.schedule({ startsAt: inDays(days) });
     await second.schedule({ startsAt: inDays(2) });
     const url = await subscribe(player);
     const teamsInFeed = async () =>

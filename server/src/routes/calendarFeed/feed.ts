@@ -21,7 +21,7 @@ import { translator } from '../../translator';
 
 type Subscriber = Pick<User, 'id' | 'locale' | 'reminderMinutes'>;
 
-const PAST_KEPT = 365 * DAY;
+const PAST_KEPT = 90 * DAY;
 const MAX_EVENTS = 500;
 
 /** Those to come first, so that the limit cuts off the oldest. */
@@ -43,7 +43,7 @@ function matchesOf(db: Database, userId: string, now: string) {
 export async function calendarOf({ db, clock, settings }: Dependencies, user: Subscriber) {
   const t = translator.getFixedT(user.locale, ['calendarFeed', 'terms', 'notifications']);
   const now = clock();
-  const matches = await matchesOf(db, user.id, shift(now, -PAST_KEPT));
+  const matches = await matchesOf(db, user.id, now);
 
   const events = matches.map((match): ICalEventData => {
     const { id, sequence, venueName, lat, lng } = match;

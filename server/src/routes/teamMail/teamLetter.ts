@@ -23,8 +23,7 @@ export function teamLetter(bulletin: Bulletin, { team, reader, urls }: Setting):
     const { startsAt, venueName, notes } = notice.match;
     const isOn = kind !== 'cancelled';
     const url = isOn && mapsLink(notice.match);
-    // A single match is named in the subject.
-    const fixture = bulletin.length > 1 && texts.fixture(notice.match);
+    const fixture = texts.fixture(notice.match);
     return {
       heading: texts.kickOff(startsAt),
       lines: [fixture, venueName, isOn && notes, texts.remark(notice)].flatMap(line => line || []),
