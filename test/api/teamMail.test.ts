@@ -86,7 +86,7 @@ test('two servers send each nudge and reminder once and on time, to those who wa
   await travelTo(ahead(MINUTE));
   assert.deepEqual([manager, player, early].map(subjectsTo), sent);
   assert.deepEqual([absent, optedOut, unconfirmed].flatMap(subjectsTo), []);
-  assert.match(mailsTo(manager)[0].text, /· 5:00\sPM\nYou’re going\./);
+  assert.match(mailsTo(manager)[0].text, /· 5:00\sPM\nThursday FC v River Rovers\nYou’re going\./);
 });
 
 test('a moved match is announced and reminded of at its new time only, a cancelled one not at all', async () => {

@@ -64,7 +64,11 @@ export function noticeTexts(
     const lines =
       bulletin.length === 1
         ? [whenAndWhere(bulletin[0].match), remark(bulletin[0])].filter(Boolean)
-        : bulletin.slice(0, MAX_LISTED).map(({ match }) => whenAndWhere(match));
+        : bulletin
+            .slice(0, MAX_LISTED)
+            .map(({ kind, match }) =>
+              kind === 'newVenue' ? whenAndWhere(match) : kickOff(match.startsAt),
+            );
     if (unlisted > 0) lines.push(t('andMore', { count: unlisted }));
     return { title: title(bulletin), body: lines.join('\n') };
   }
