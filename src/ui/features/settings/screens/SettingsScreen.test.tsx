@@ -1,25 +1,35 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
 import { showApp } from '../../../../../test/support/showApp';
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(text) {
+  const control = (await screen.findAllByText(text)).at(-1);
+  await act(async () => void fireEvent.press(control));
+}
+
+/** Jest's Modal does not report by itself that it has left the screen, as that of iOS does. */
+async function answerDialog(text) {
+  await press(text);
+  await act(async () => void fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'dismiss'));
+}
 
 async function openSettings(failure = 'none') {
   const backend = createFakeBackend();
   const { team, path, manager } = await setUpTeam(backend);
   const app = await showApp(backend, { person: manager, team, faults: { failure } });
-  await press('Settings', 'tab');
+  await press('Settings');
   return { ...app, path, manager };
 }
 
 async function rename(name) {
-  await press(/Ana Lima/);
-  fireEvent.changeText(await screen.findByLabelText('Name'), name);
+  await press('Ana Lima');
+  const field = await screen.findByLabelText('Name');
+  await act(async () => fireEvent.changeText(field, name));
   await press('Save');
-  await screen.findByRole('button', { name: new RegExp(name) });
+  await screen.findByText(name);
 }
 
 test('signing out asks before discarding changes, and sends them when it can', async () => {
@@ -29,12 +39,12 @@ test('signing out asks before discarding changes, and sends them when it can', a
     manager.call('GET', route, undefined, { headers: { authorization: `Bearer ${accessToken}` } });
   await rename('Ana Duarte');
   await press('Sign out');
-  await press('Stay signed in');
+  await answerDialog('Stay signed in');
   expect(await screen.findByText('Offline – changes pending')).toBeOnTheScreen();
 
   faults.failure = 'none';
   await press('Sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
+  await screen.findByText('Sign in');
   expect((await fromOtherPhone('/account')).displayName).toBe('Ana Duarte');
   expect((await fromOtherPhone(`${path}/changes`)).memberships[0].playerName).toBe('Ana Duarte');
   await waitFor(async () => expect((await manager.send('GET', '/account')).status).toBe(401));
@@ -44,19 +54,19 @@ test('discarding signs out without a connection, and leaves nothing of the user 
   const { device, manager } = await openSettings('unreachable');
   await rename('Ana Duarte');
   await press('Sign out');
-  await press('Discard and sign out');
+  await answerDialog('Discard and sign out');
 
-  await screen.findByRole('button', { name: 'Sign in' });
+  await screen.findByText('Sign in');
   await waitFor(() => expect(JSON.stringify([...device.stored])).not.toContain(manager.user.id));
   expect(await device.vault.read()).toBeNull();
 });
 
 test('the language also becomes that of the account, and the theme is kept', async () => {
   const { device, manager } = await openSettings();
-  await press(/Theme/);
-  await press('Dark', 'radio');
-  await press(/Language/);
-  await press('Deutsch', 'radio');
+  await press('Theme');
+  await press('Dark');
+  await press('Language');
+  await press('Deutsch');
 
   await waitFor(async () => expect((await manager.call('GET', '/account')).locale).toBe('de-GB'));
   await waitFor(() =>
