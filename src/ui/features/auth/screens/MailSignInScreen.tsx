@@ -23,6 +23,11 @@ export function MailSignInScreen({ route }: ScreenProps<'MailSignIn'>) {
     redeem({ email: sentTo, code }),
   );
 
+  function changeAddress() {
+    codeForm.reset();
+    startAgain();
+  }
+
   if (lastStep) return <LastStepForm {...lastStep} />;
   if (sentTo) {
     return (
@@ -33,7 +38,7 @@ export function MailSignInScreen({ route }: ScreenProps<'MailSignIn'>) {
           message={t('mailSent.message', { email: sentTo })}
         />
         <CodeField form={codeForm} onResend={() => send(sentTo)} />
-        <Button kind="quiet" label={t('mailSent.otherAddress')} onPress={startAgain} />
+        <Button kind="quiet" label={t('mailSent.otherAddress')} onPress={changeAddress} />
       </Screen>
     );
   }
