@@ -14,7 +14,7 @@ import { requireRole } from '../../teamData/access';
 import { ALL_ROWS, loadRows, selectionFor } from '../../teamData/loadRows';
 import { performWrite } from '../../teamData/performWrite';
 import type { TeamTransaction } from '../../teamData/teamWriter';
-import { answerPage, endedLinkPage } from './answerPage';
+import { answerPage, endedLinkPage } from '../../pages/answerPage';
 import {
   atMatch,
   createAnswerLink,
@@ -22,7 +22,7 @@ import {
   findLinkedPlayer,
   followRoster,
   type LinkedPlayer,
-} from './links';
+} from '../../links/answerLinks';
 
 const MATCHES_SHOWN = 6;
 

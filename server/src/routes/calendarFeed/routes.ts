@@ -8,7 +8,7 @@ import { drawToken, hashToken } from '../../auth/tokens';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { PUBLIC } from '../../http/authentication';
-import { calendarOf } from './feed';
+import { calendarOf } from '../../calendarFeed/feed';
 
 declare module '../../db/tables' {
   interface Tables {

@@ -5,9 +5,9 @@ import type { Dependencies } from '../../dependencies';
 import { idParams, type Api } from '../../http/api';
 import { PUBLIC } from '../../http/authentication';
 import { multipartBody } from '../../http/multipartBody';
-import { encodePicture } from './encodePicture';
-import { deleteStaleUploads, pictureUrl, storeUpload } from './pictures';
-import { trackPictures } from './trackPictures';
+import { encodePicture } from '../../media/encodePicture';
+import { deleteStaleUploads, pictureUrl, storeUpload } from '../../media/pictures';
+import { trackPictures } from '../../media/trackPictures';
 
 const MAX_MEGABYTES = 10;
 const REQUESTS_PER_UPLOAD = 20;

@@ -15,7 +15,7 @@ import { html } from '../../pages/html';
 import { browserLocale, sendPage } from '../../pages/sendPage';
 import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
 import { translator } from '../../translator';
-import { teamsOf } from '../teams/admission';
+import { teamsOf } from '../../teams/admission';
 import { deletionForm, type DeletionStep } from './deletionForms';
 import { siteFooter } from './siteFooter';
 

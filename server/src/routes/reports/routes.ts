@@ -8,7 +8,7 @@ import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
 import { requireRole } from '../../teamData/access';
 import { loadRows } from '../../teamData/loadRows';
-import { loadYear } from '../stats/loadYear';
+import { loadYear } from '../../stats/loadYear';
 import { statsQuery } from '../stats/schemas';
 
 export function reportRoutes(api: Api, { db, clock }: Dependencies) {

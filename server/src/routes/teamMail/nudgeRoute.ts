@@ -5,7 +5,7 @@ import type { Dependencies } from '../../dependencies';
 import { idParams, type Api } from '../../http/api';
 import { requireRole } from '../../teamData/access';
 import { ALL_ROWS } from '../../teamData/loadRows';
-import { mailedMembers, queueNotices } from './noticeQueue';
+import { mailedMembers, queueNotices } from '../../teamMail/noticeQueue';
 
 declare module '../../db/tables' {
   interface Tables {

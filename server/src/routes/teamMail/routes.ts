@@ -3,12 +3,12 @@ import { DAY, shift } from '@turnout/core/time/instants';
 import type { Database } from '../../db/database';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
-import { deliverNotices } from './deliver';
-import { DELIVERY_JOB, retryUnsent, type Addressee } from './noticeQueue';
+import { deliverNotices } from '../../teamMail/deliver';
+import { DELIVERY_JOB, retryUnsent, type Addressee } from '../../teamMail/noticeQueue';
 import { addNudgeRoute } from './nudgeRoute';
-import { queueNews } from './queueNews';
-import { queueReminders } from './queueReminders';
-import { addUnsubscribeRoutes } from './unsubscribe';
+import { queueNews } from '../../teamMail/queueNews';
+import { queueReminders } from '../../teamMail/queueReminders';
+import { addUnsubscribeRoutes } from './unsubscribeRoutes';
 
 // Longer than any reminder or drop-out can come due a second time.
 const SENT_NOTICE_LIFE = 3 * DAY;

@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
 import { requireRole } from '../../teamData/access';
 import { ALL_ROWS } from '../../teamData/loadRows';
-import { admit, unusedInviteCode } from './admission';
+import { admit, unusedInviteCode } from '../../teams/admission';
 
 export function inviteRoutes(api: Api, { db, pool, teams, clock }: Dependencies) {
   const guesses = createAttemptLimit(pool, {

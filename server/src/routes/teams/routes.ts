@@ -9,7 +9,7 @@ import { listOf, teamParams, type Api } from '../../http/api';
 import { addWriteRoutes } from '../../http/writeRoute';
 import { requireRole } from '../../teamData/access';
 import { loadRows } from '../../teamData/loadRows';
-import { admit, teamsOf, unusedInviteCode } from './admission';
+import { admit, teamsOf, unusedInviteCode } from '../../teams/admission';
 
 export function teamRoutes(api: Api, dependencies: Dependencies) {
   const { db, teams, clock } = dependencies;

@@ -5,8 +5,8 @@ import type { Bulletin, Notice } from '@turnout/core/reminders/news';
 import { noticeTexts } from '@turnout/core/reminders/texts';
 import { mapsLink } from '@turnout/core/schedule/mapsLink';
 
-import type { Letter } from '../../mail/letter';
-import { translator } from '../../translator';
+import type { Letter } from '../mail/letter';
+import { translator } from '../translator';
 
 type Setting = {
   team: Team;

@@ -2,8 +2,8 @@ import type { MatchEvent } from '@turnout/core/reminders/events';
 import { MINUTE, shift } from '@turnout/core/time/instants';
 import { sql, type Generated } from 'kysely';
 
-import type { Database } from '../../db/database';
-import { addJobs } from '../../jobs/jobQueue';
+import type { Database } from '../db/database';
+import { addJobs } from '../jobs/jobQueue';
 
 /** Something happened, the reminder plan says so, or a manager pressed Nudge. */
 export type Cause = MatchEvent | { kind: 'planned' | 'nudged'; matchId: string };
@@ -12,7 +12,7 @@ export type Addressee = { userId: string; teamId: string };
 type NewNotice = Addressee & { cause: Cause; dueAt: string; onceKey?: string };
 export type ClaimedNotice = { id: string; cause: Cause };
 
-declare module '../../db/tables' {
+declare module '../db/tables' {
   interface Tables {
     mailNotices: NewNotice & {
       id: Generated<string>;

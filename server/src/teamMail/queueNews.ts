@@ -1,8 +1,8 @@
 import { applyPatch } from '@turnout/core/model/teamState';
 import { concerns, eventsBetween } from '@turnout/core/reminders/events';
 
-import type { Database } from '../../db/database';
-import type { TeamChange } from '../../teamData/teamWriter';
+import type { Database } from '../db/database';
+import type { TeamChange } from '../teamData/teamWriter';
 import { mailedMembers, queueNotices } from './noticeQueue';
 
 // A run of edits, such as an import that moves half a season, makes one mail.

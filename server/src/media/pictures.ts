@@ -2,11 +2,11 @@ import { id as rowId } from '@turnout/core/model/fields';
 import { DAY, shift } from '@turnout/core/time/instants';
 import type { Generated } from 'kysely';
 
-import type { Database } from '../../db/database';
+import type { Database } from '../db/database';
 
 type Picture = { contentType: string; content: Buffer; createdAt: string };
 
-declare module '../../db/tables' {
+declare module '../db/tables' {
   interface Tables {
     pictures: Picture & { id: Generated<string>; uploaderId: string | null; teamId: string | null };
   }

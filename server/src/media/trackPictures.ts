@@ -2,7 +2,7 @@ import type { Membership } from '@turnout/core/model/membership';
 import type { Team } from '@turnout/core/model/team';
 import { refuse } from '@turnout/core/refusal';
 
-import type { ChangeListener } from '../../teamData/teamWriter';
+import type { ChangeListener } from '../teamData/teamWriter';
 import { claimUpload, pictureIdIn, pictureUrl } from './pictures';
 
 function picturesOf(team: Team, members: (Membership | undefined)[]): string[] {

@@ -7,14 +7,14 @@ import { dueReminder } from '@turnout/core/reminders/plan';
 import { phaseOf } from '@turnout/core/schedule/phase';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
-import type { Dependencies } from '../../dependencies';
-import { MailFailure } from '../../mail/mailer';
-import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
-import { atMatch, createAnswerLink } from '../answerLinks/links';
+import type { Database } from '../db/database';
+import type { Dependencies } from '../dependencies';
+import { MailFailure } from '../mail/mailer';
+import { ALL_ROWS, loadRows } from '../teamData/loadRows';
+import { atMatch, createAnswerLink } from '../links/answerLinks';
 import { claimNotices, mailedMembers, type Addressee, type Cause } from './noticeQueue';
 import { teamLetter } from './teamLetter';
-import { createUnsubscribeLink } from './unsubscribe';
+import { createUnsubscribeLink } from '../routes/teamMail/unsubscribeRoutes';
 
 function findReader(db: Database, { userId, teamId }: Addressee) {
   return mailedMembers(db)

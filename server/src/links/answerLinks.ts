@@ -1,12 +1,12 @@
 import { managesTeam } from '@turnout/core/model/membership';
 
-import { drawToken, hashToken } from '../../auth/tokens';
-import type { Database } from '../../db/database';
-import type { TeamChange } from '../../teamData/teamWriter';
+import { drawToken, hashToken } from '../auth/tokens';
+import type { Database } from '../db/database';
+import type { TeamChange } from '../teamData/teamWriter';
 
 export type LinkedPlayer = { teamId: string; membershipId: string };
 
-declare module '../../db/tables' {
+declare module '../db/tables' {
   interface Tables {
     answerLinks: LinkedPlayer & { hash: Buffer; madeBy: string | null };
   }

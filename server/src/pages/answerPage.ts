@@ -7,8 +7,8 @@ import { playersMissing } from '@turnout/core/reminders/events';
 import { mapsLink } from '@turnout/core/schedule/mapsLink';
 import { formatsFor } from '@turnout/core/wording/formats';
 
-import { html, type Html } from '../../pages/html';
-import { translator } from '../../translator';
+import { html, type Html } from './html';
+import { translator } from '../translator';
 
 type View = {
   state: TeamState;

@@ -3,8 +3,8 @@ import { dueReminder, NUDGE_LEAD } from '@turnout/core/reminders/plan';
 import { shift } from '@turnout/core/time/instants';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
-import { memberAnswer } from '../../teamData/memberAnswer';
+import type { Database } from '../db/database';
+import { memberAnswer } from '../teamData/memberAnswer';
 import { mailedMembers, queueNotices } from './noticeQueue';
 
 // Keeps a busy Saturday from holding up requests.

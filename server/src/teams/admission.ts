@@ -6,7 +6,7 @@ import type { TeamState } from '@turnout/core/model/teamState';
 import { refuse } from '@turnout/core/refusal';
 import { joinTeam } from '@turnout/core/writes/team';
 
-import type { Database } from '../../db/database';
+import type { Database } from '../db/database';
 
 export function teamsOf(db: Database, userId: string) {
   return db

@@ -1,8 +1,8 @@
 import type { TeamState } from '@turnout/core/model/teamState';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
-import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
+import type { Database } from '../db/database';
+import { ALL_ROWS, loadRows } from '../teamData/loadRows';
 
 /** The rows behind a year's figures, with a day to spare at each end for the team's time zone. */
 export function loadYear(db: Database, teamId: string, year: number): Promise<TeamState> {

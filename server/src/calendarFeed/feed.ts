@@ -14,10 +14,10 @@ import ical, {
 } from 'ical-generator';
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
-import type { Dependencies } from '../../dependencies';
-import { memberAnswer } from '../../teamData/memberAnswer';
-import { translator } from '../../translator';
+import type { Database } from '../db/database';
+import type { Dependencies } from '../dependencies';
+import { memberAnswer } from '../teamData/memberAnswer';
+import { translator } from '../translator';
 
 type Subscriber = Pick<User, 'id' | 'locale' | 'reminderMinutes'>;
 
