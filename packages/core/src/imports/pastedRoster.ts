@@ -1,5 +1,5 @@
 import type { Membership } from '../model/membership';
-import { nameKey, shortened, tidy, withoutEmoji } from './spelling';
+import { nameKey, shortened, tidy, withoutEmoji } from '../wording/spelling';
 
 export type PastedPlayer = {
   key: string;

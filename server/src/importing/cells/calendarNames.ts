@@ -1,4 +1,4 @@
-import { fold } from '@turnout/core/imports/spelling';
+import { fold } from '@turnout/core/wording/spelling';
 import type { Language } from '@turnout/core/wording/languages';
 import type { Day, Locale, Month } from 'date-fns';
 import { de } from 'date-fns/locale/de';

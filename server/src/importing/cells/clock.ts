@@ -1,4 +1,4 @@
-import { fold } from '@turnout/core/imports/spelling';
+import { fold } from '@turnout/core/wording/spelling';
 
 import { takeZone } from './zone';
 

@@ -1,4 +1,4 @@
-import { fold, nameKey } from '@turnout/core/imports/spelling';
+import { fold, nameKey } from '@turnout/core/wording/spelling';
 
 import { anyOf, isOneOf, MATCH } from './words';
 

@@ -1,4 +1,4 @@
-import { tidy, withoutEmoji } from '@turnout/core/imports/spelling';
+import { tidy, withoutEmoji } from '@turnout/core/wording/spelling';
 
 import { readScore, type Score } from './score';
 import { readSide, type Side, type SideReader } from './side';

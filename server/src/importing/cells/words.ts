@@ -1,4 +1,4 @@
-import { fold, nameKey } from '@turnout/core/imports/spelling';
+import { fold, nameKey } from '@turnout/core/wording/spelling';
 
 // Words are written as `fold` leaves them, in the order en, pt, es, fr, de, it, nl, tr.
 

@@ -1,4 +1,4 @@
-import { fold } from '@turnout/core/imports/spelling';
+import { fold } from '@turnout/core/wording/spelling';
 import { remembered } from '@turnout/core/remembered';
 import { isTimeZone } from '@turnout/core/time/zone';
 

@@ -1,5 +1,5 @@
 import { IMPORT_LIMITS, type ColumnRole, type SkipReason } from '@turnout/core/imports/preview';
-import { tidy } from '@turnout/core/imports/spelling';
+import { tidy } from '@turnout/core/wording/spelling';
 import { refuse } from '@turnout/core/refusal';
 
 /** `flaw` is set when the row cannot be trusted, whatever its cells say. */

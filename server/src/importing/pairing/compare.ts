@@ -1,5 +1,5 @@
 import type { ImportedMatch, ImportPreview, MatchUpdate } from '@turnout/core/imports/preview';
-import { nameKey } from '@turnout/core/imports/spelling';
+import { nameKey } from '@turnout/core/wording/spelling';
 import { isFinished, type Match } from '@turnout/core/model/match';
 
 import type { Fixture } from '../fixtures/fixtures';

@@ -1,5 +1,5 @@
 import type { ImportedMatch } from '@turnout/core/imports/preview';
-import { nameKey } from '@turnout/core/imports/spelling';
+import { nameKey } from '@turnout/core/wording/spelling';
 import { byKickOff, type Match } from '@turnout/core/model/match';
 import { DAY } from '@turnout/core/time/instants';
 import { dateOf } from '@turnout/core/time/zone';

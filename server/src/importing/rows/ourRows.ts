@@ -1,5 +1,5 @@
 import type { ColumnRole, SkipReason } from '@turnout/core/imports/preview';
-import { nameKey, shortened } from '@turnout/core/imports/spelling';
+import { nameKey, shortened } from '@turnout/core/wording/spelling';
 
 import { readDate } from '../cells/date';
 import { readOutcome, type Score } from '../cells/score';

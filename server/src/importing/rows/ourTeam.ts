@@ -1,4 +1,4 @@
-import { nameKey } from '@turnout/core/imports/spelling';
+import { nameKey } from '@turnout/core/wording/spelling';
 
 import { isBlank, isBye } from '../cells/words';
 import { likeness } from './likeness';

@@ -1,5 +1,5 @@
 import type { ColumnRole } from '@turnout/core/imports/preview';
-import { fold, nameKey } from '@turnout/core/imports/spelling';
+import { fold, nameKey } from '@turnout/core/wording/spelling';
 
 import { AWAY, HOME } from '../cells/side';
 import { anyOf, isOneOf, MATCH } from '../cells/words';

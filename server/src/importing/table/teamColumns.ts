@@ -1,4 +1,4 @@
-import { nameKey } from '@turnout/core/imports/spelling';
+import { nameKey } from '@turnout/core/wording/spelling';
 
 import { readWeekdays } from '../cells/calendarNames';
 import { readClock } from '../cells/clock';

@@ -1,4 +1,4 @@
-import { fold } from '@turnout/core/imports/spelling';
+import { fold } from '@turnout/core/wording/spelling';
 import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { TextField } from '@ui/shared/forms/TextField';
