@@ -19,7 +19,7 @@ import { ourRows } from './rows/ourRows';
 import { findTeam, listsOpponents, listTeams, ownerOf } from './rows/ourTeam';
 import { findTable, type Table } from './table/findTable';
 
-export type ImportRequest = {
+type ImportRequest = {
   /** A file's bytes, or pasted text. */
   file: Uint8Array | string;
   teamName?: string;
@@ -87,8 +87,9 @@ export async function previewImport(
   const reading = { ...NOTHING_YET, ...describeColumns(table), teamNames };
 
   if (!areEnough(table.layout) || (needsOurName && teams.length === 0)) {
-    // With kick-off times or with no headers, it may well be a schedule that we cannot make out.
-    const mayBeSchedule = moments.some(({ clock }) => clock) || !table.headers.some(Boolean);
+    // With kick-off times, sides or no headers, it may well be a schedule that we cannot make out.
+    const mayBeSchedule =
+      'side' in table.layout || moments.some(({ clock }) => clock) || !table.headers.some(Boolean);
     if (table.headers.length < 2 || !(columns || mayBeSchedule)) refuse('schedule_without_teams');
     return { ...reading, questions: [{ id: 'columns', options: [], example: '' }] };
   }

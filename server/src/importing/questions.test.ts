@@ -123,3 +123,12 @@ test('asks about columns that it cannot make out, and follows corrections', asyn
     atHome('2027-02-13 15:00'),
   );
 });
+
+test("asks which opponents are ours in a sheet with a column for each of a club's teams", async () => {
+  const file = lines(
+    'Date,Firsts,,Veterans,',
+    '2027-02-13,Rovers,H,City,A',
+    '2027-02-20,City,A,Albion,H',
+  );
+  assert.deepEqual(await reading(file), ['? columns']);
+});

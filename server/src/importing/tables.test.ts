@@ -236,3 +236,11 @@ test('refuses what is no schedule, and names the cause', async () => {
 test('reads a file of exactly 5,000 rows', async () => {
   assert.deepEqual(await reading(CLEAN + '\n24/10/2026,15:00,Rovers,City,,'.repeat(4997)), SEASON);
 });
+
+test('keeps the start of a name out of the date before it', async () => {
+  const file = lines('Sat 13 Feb at Sun Valley 10.30am', 'Sat 20 Feb 3pm Mt Eden v Thursday FC');
+  assert.deepEqual(await reading(file), [
+    '2027-02-13 10:30 A Sun Valley',
+    '2027-02-20 15:00 A Mt Eden',
+  ]);
+});

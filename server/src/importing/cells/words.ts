@@ -32,7 +32,7 @@ export const isBlank = (cell: string) => !/[\p{L}\p{N}@]/u.test(cell) || isUndec
 
 export const isBye = isOneOf(`bye byeweek nogame nomatch nofixture free freeweek off x{3,} folga
   descansa descanso libre exempte? repos spielfrei frei freilos riposo riposa vrij bay
-  (?:easter|christmas|spring|summer|fall|winter)break halfterm holidays? feriado vacances
+  (?:easter|christmas|spring|summer|fall|winter)?break halfterm holidays? feriado vacances
   (?:winter|sommer)pause \\w*ferien \\w*vakantie`);
 
 const mentionsMatch = mentions(MATCH);

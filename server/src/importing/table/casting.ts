@@ -21,6 +21,7 @@ export function startCasting(columns: Column[], choices: ColumnChoices) {
 
   return {
     layout,
+    free,
     cast,
     has: (...roles: ColumnRole[]) => roles.some(role => role in layout),
     columnOf: (role: ColumnRole) => columns.find(({ index }) => index === layout[role]),

@@ -54,14 +54,17 @@ function castKickOff({ byHeader, byCells, columnOf }: Casting) {
     byCells('time', cell => (readClock(cell)?.minute ?? 1) % 5 === 0, mayBeKickOff);
 }
 
-function castTeams({ byHeader, byCells, castPair, has, cast, columnOf }: Casting) {
+function castTeams({ byHeader, byCells, castPair, has, cast, columnOf, free }: Casting) {
+  const sides = free().filter(tellsSides);
   const isOpen = () => !has('home', 'away', 'opponent', 'title');
   if (isOpen()) castPair(['home', 'away'], namedTeamColumns);
   if (isOpen()) byHeader('opponent', isName);
   if (isOpen()) byHeader('title', isTitle, 0.1);
-  if (isOpen()) cast('opponent', opponentBesideSide);
-  if (isOpen()) castPair(['home', 'away'], unnamedTeamColumns);
-  if (isOpen()) byCells('title', isTitle, ({ header }) => headerRank(header, 'venue') < 0, 0.6);
+  // A club's sheet has an opponent and a side for each of its teams. The manager must say which.
+  const mayGuess = () => isOpen() && sides.length < 2;
+  if (mayGuess()) cast('opponent', opponentBesideSide);
+  if (mayGuess()) castPair(['home', 'away'], unnamedTeamColumns);
+  if (mayGuess()) byCells('title', isTitle, ({ header }) => headerRank(header, 'venue') < 0, 0.6);
 
   if (has('home', 'away')) {
     byHeader('home', hasLetters);
@@ -70,7 +73,7 @@ function castTeams({ byHeader, byCells, castPair, has, cast, columnOf }: Casting
     if (headerRank(columnOf('home')?.header ?? '', 'home') !== 0) byHeader('side', readSide);
   } else {
     byHeader('side', cell => readSide(cell) || isYes(cell) || isNo(cell));
-    cast('side', free => free.find(tellsSides));
+    cast('side', others => others.find(tellsSides));
     if (has('opponent')) byHeader('team', isName);
   }
 }

@@ -11,18 +11,16 @@ const TIME_IN_LINE =
 
 const trimMarks = (text: string) => text.replace(/^[ ,:|–—-]+|[ ,:|–—-]+$/g, '');
 
+/** What follows a date may open like a part of it, as "at Sun Valley" and "Mt Eden" do. */
+const mayOpenRest = (word = '') =>
+  readWeekdays(word) ?? (/^[MP]t\.?$/.test(word) || /^(?:at|the|as?|las?|le|\W*)$/i.test(word));
+
 /** How many of a line's first words are its date. */
 function dateLength(words: string[]): number {
-  const lastOf = (length: number) => words[length - 1] ?? '';
-  const isDate = (length: number) =>
-    !/^(?:at|the|as?|las?|le|[^\p{L}\d]*)$/iu.test(lastOf(length)) &&
-    readDate(words.slice(0, length).join(' '))?.strayWords === 0;
-
-  let length = MAX_DATE_WORDS;
+  const isDate = (length: number) => readDate(words.slice(0, length).join(' '))?.strayWords === 0;
+  let length = Math.min(words.length, MAX_DATE_WORDS);
   while (length > 0 && !isDate(length)) length--;
-  // A team's name may open like a weekday or a zone, as "Sun Valley" and "Mt Eden" do.
-  const mayOpenName = (word: string) => readWeekdays(word) ?? /^[MP]t\.?$/.test(word);
-  while (mayOpenName(lastOf(length)) && isDate(length - 1)) length--;
+  while (length > 0 && mayOpenRest(words[length - 1]) && isDate(length - 1)) length--;
   return length;
 }
 
