@@ -15,7 +15,7 @@ function squad(count: number, names = USUAL_NAMES, more: Partial<Candidate> = {}
     photoUrl: null,
     goals: Math.max(0, 24 - at * 7),
     assists: 6 + at * 5,
-    going: 31 - at,
+    played: 31 - at,
     ...more,
   }));
 }
@@ -83,7 +83,7 @@ export const SAMPLES: Record<string, Subject> = {
     },
   ),
   unbroken: sample(
-    squad(2, `${'W'.repeat(60)},Al ⚽`, { shirtNumber: 999, goals: 0, assists: 0, going: 0 }),
+    squad(2, `${'W'.repeat(60)},Al ⚽`, { shirtNumber: 999, goals: 0, assists: 0, played: 0 }),
     {
       name: 'W M W',
       opponent: 'W'.repeat(60),

@@ -1,6 +1,7 @@
-import { selectOpenTeam, selectTeamStates } from '@data/store/selectors';
+import { selectTeamStates } from '@data/store/selectors';
 import { usePreference } from '@ui/shared/hooks/useRuntime';
 import { useSession, useUserState } from '@ui/shared/hooks/useSession';
+import { useOpenTeamId } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useEffect } from 'react';
 
@@ -35,7 +36,7 @@ export function useFollowMatchLink({ link, setLink }: IncomingLink) {
       matchId &&
       selectTeamStates(state).find(({ matches }) => Object.hasOwn(matches, matchId))?.team.id,
   );
-  const isTeamOpen = useUserState(state => selectOpenTeam(state)?.team.id === teamId);
+  const isTeamOpen = useOpenTeamId() === teamId;
 
   useEffect(() => {
     if (!matchId || !teamId) return;

@@ -1,4 +1,3 @@
-import { selectOpenTeam } from '@data/store/selectors';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MailSignInScreen } from '@ui/features/auth/screens/MailSignInScreen';
 import { RedeemLinkScreen } from '@ui/features/auth/screens/RedeemLinkScreen';
@@ -28,7 +27,7 @@ import { CreateTeamScreen } from '@ui/features/teams/screens/CreateTeamScreen';
 import { JoinTeamScreen } from '@ui/features/teams/screens/JoinTeamScreen';
 import { TeamPickerScreen } from '@ui/features/teams/screens/TeamPickerScreen';
 import { TeamSettingsScreen } from '@ui/features/teams/screens/TeamSettingsScreen';
-import { useUserState } from '@ui/shared/hooks/useSession';
+import { useOpenTeamId } from '@ui/shared/hooks/useTeam';
 import type { Routes } from '@ui/shared/navigation/routes';
 
 import { TeamTabs } from './TeamTabs';
@@ -50,7 +49,7 @@ export function SignedOutStack() {
 }
 
 export function SignedInStack() {
-  const teamId = useUserState(state => selectOpenTeam(state)?.team.id);
+  const teamId = useOpenTeamId();
   return (
     <Navigator screenOptions={OPTIONS}>
       {/* Opening another team closes every screen of the one before. */}

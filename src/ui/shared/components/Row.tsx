@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type PressableProps } from 'react-native';
 
+import { usePalette } from '../theme/theme';
 import { SPACE } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> & {
+export type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> & {
   title: string;
   detail?: string;
   /** The current setting, at the row's end. */
@@ -17,6 +18,7 @@ type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-label'> & {
   /** In place of the chevron that a pressable row ends with; null for nothing. */
   trailing?: ReactNode;
   isDestructive?: boolean;
+  isBusy?: boolean;
   onPress?(): void;
 };
 
@@ -28,9 +30,13 @@ export function Row({
   leading,
   trailing,
   isDestructive,
+  isBusy,
   onPress,
   ...access
 }: RowProps) {
+  const { accent } = usePalette();
+  const chevron = onPress && <Icon name="chevron-right" tone="secondary" />;
+  const ending = trailing === undefined ? chevron : trailing;
   const content = (
     <>
       {icon ? <Icon name={icon} size={24} tone={isDestructive ? 'danger' : 'accent'} /> : leading}
@@ -51,11 +57,7 @@ export function Row({
           </Text>
         )}
       </Stack>
-      {trailing === undefined && onPress ? (
-        <Icon name="chevron-right" tone="secondary" />
-      ) : (
-        trailing
-      )}
+      {isBusy ? <ActivityIndicator aria-hidden color={accent} /> : ending}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;

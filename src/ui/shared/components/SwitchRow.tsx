@@ -25,6 +25,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps) {
           value={value}
           onValueChange={onChange}
           trackColor={{ true: accent, false: outline }}
+          ios_backgroundColor={outline}
           {...thumb}
         />
       }

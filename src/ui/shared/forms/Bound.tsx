@@ -38,7 +38,7 @@ export function Bound<Values extends FieldValues, Name extends FieldPath<Values>
   });
 }
 
-type BoundTextProps<Values extends FieldValues, Output> = Binding<
+export type BoundTextProps<Values extends FieldValues, Output> = Binding<
   Values,
   FieldPathByValue<Values, string | number | undefined>,
   Output

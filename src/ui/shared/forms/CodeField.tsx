@@ -1,11 +1,9 @@
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../components/Button';
 import { useAction } from '../hooks/useAction';
 import { useToast } from '../overlays/Toasts';
-import { SPACE, TYPE } from '../theme/tokens';
 import { BoundText } from './Bound';
 
 type CodeFieldProps = {
@@ -32,7 +30,7 @@ export function CodeField({ form, onResend }: CodeFieldProps) {
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={form.submit}
-        style={styles.digits}
+        isCode
       />
       <Button
         kind="quiet"
@@ -43,7 +41,3 @@ export function CodeField({ form, onResend }: CodeFieldProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  digits: { ...TYPE.figure, letterSpacing: SPACE.sm, textAlign: 'center' },
-});

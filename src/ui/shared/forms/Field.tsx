@@ -8,6 +8,15 @@ import { RADIUS } from '../theme/tokens';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
+export function FieldError({ error }: { error?: string }) {
+  if (!error) return null;
+  return (
+    <Text role="alert" aria-live="polite" variant="meta" tone="danger">
+      {error}
+    </Text>
+  );
+}
+
 /** The label, outline and error line around any input. */
 export function Field({
   label,
@@ -23,11 +32,7 @@ export function Field({
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.wrong]}>
         {children}
       </View>
-      {!!error && (
-        <Text role="alert" aria-live="polite" variant="meta" tone="danger">
-          {error}
-        </Text>
-      )}
+      <FieldError error={error} />
       {!error && !!hint && (
         <Text variant="meta" tone="secondary">
           {hint}

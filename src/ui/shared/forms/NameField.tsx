@@ -1,11 +1,11 @@
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { BoundText } from './Bound';
+import { BoundText, type BoundTextProps } from './Bound';
 
 /** The user's own name. */
 export function NameField<Values extends FieldValues, Output>(
-  field: Omit<Parameters<typeof BoundText<Values, Output>>[0], 'label'>,
+  field: Omit<BoundTextProps<Values, Output>, 'label'>,
 ) {
   const { t } = useTranslation('auth');
   return (

@@ -6,13 +6,13 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { SPACE, TOUCH_SIZE } from '../theme/tokens';
-import { BoundText } from './Bound';
+import { BoundText, type BoundTextProps } from './Bound';
 
 /** `isNew` lets the phone's password manager offer to make one up. */
 export function PasswordField<Values extends FieldValues, Output>({
   isNew,
   ...field
-}: Parameters<typeof BoundText<Values, Output>>[0] & { isNew?: boolean }) {
+}: BoundTextProps<Values, Output> & { isNew?: boolean }) {
   const { t } = useTranslation('auth');
   const [isShown, setIsShown] = useState(false);
   return (

@@ -5,14 +5,11 @@ import { Platform } from 'react-native';
 
 import { Button } from '../components/Button';
 import type { ChoiceProps } from '../components/choice';
-import { Icon } from '../components/Icon';
-import { Stack } from '../components/Stack';
-import { Text } from '../components/Text';
-import { Touchable } from '../components/Touchable';
 import { Sheet } from '../overlays/Sheet';
 import { themedStyles, usePalette } from '../theme/theme';
 import { SPACE, TYPE } from '../theme/tokens';
 import { Field, type FieldProps } from './Field';
+import { FieldButton } from './FieldButton';
 
 type Plain = string | number;
 
@@ -26,7 +23,9 @@ function SystemPicker<Value extends Plain>({
   const palette = usePalette();
   return (
     <Picker
-      aria-label={label}
+      // On phones it passes no `aria-label` on.
+      accessibilityLabel={label}
+      prompt={label}
       selectedValue={value}
       // By index, since a browser hands every value back as text.
       onValueChange={(_value, index) => onChange(options[index]?.value ?? value)}
@@ -44,22 +43,17 @@ function SystemPicker<Value extends Plain>({
 /** The picker of iOS is a tall wheel, so it opens in a sheet. */
 function WheelInSheet<Value extends Plain>(choice: ChoiceProps<Value>) {
   const { t } = useTranslation('common');
-  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
   const chosen = choice.options.find(option => option.value === choice.value)?.label;
   return (
     <>
-      <Touchable
+      <FieldButton
         aria-label={choice.label}
         aria-valuetext={chosen}
         onPress={() => setIsOpen(true)}
-        style={styles.opener}
-      >
-        <Stack grow>
-          <Text variant="input">{chosen}</Text>
-        </Stack>
-        <Icon name="chevron-down" tone="secondary" />
-      </Touchable>
+        text={chosen}
+        icon="chevron-down"
+      />
       <Sheet title={choice.label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <SystemPicker {...choice} />
         <Button label={t('done')} onPress={() => setIsOpen(false)} />
@@ -95,5 +89,4 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   wheelItem: { color: palette.text },
-  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
 }));

@@ -13,6 +13,8 @@ export type TextFieldProps = FieldProps &
     ref?: Ref<ComponentRef<typeof TextInput>>;
     /** Inside the outline, after the text: a unit, or a button. */
     trailing?: ReactNode;
+    /** In large, spaced type. */
+    isCode?: boolean;
   };
 
 export function TextField({
@@ -22,6 +24,7 @@ export function TextField({
   onChange,
   onBlur,
   trailing,
+  isCode,
   style,
   ...input
 }: TextFieldProps) {
@@ -35,13 +38,14 @@ export function TextField({
         aria-label={label}
         keyboardAppearance={scheme}
         placeholderTextColor={palette.outline}
+        submitBehavior={input.enterKeyHint === 'next' ? 'submit' : undefined}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
           onBlur?.();
         }}
-        style={[styles.input, input.multiline && styles.multiline, style]}
+        style={[styles.input, input.multiline && styles.multiline, isCode && styles.code, style]}
         {...input}
       />
       {trailing}
@@ -60,4 +64,5 @@ const useStyles = themedStyles(palette => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
+  code: { ...TYPE.figure, letterSpacing: SPACE.sm, textAlign: 'center' },
 }));

@@ -7,6 +7,9 @@ import { useCallback, useRef } from 'react';
 import { useNow } from './useNow';
 import { useSession, useUserState } from './useSession';
 
+/** Unlike the hooks below, it also serves screens that can show with no team open. */
+export const useOpenTeamId = () => useUserState(state => selectOpenTeam(state)?.team.id);
+
 /** A part of the open team. The screen renders again only when that part changes. */
 export function useTeamState<Value>(select: (state: TeamState) => Value): Value {
   // When the team goes, its screens can render once more before they close.
@@ -17,6 +20,9 @@ export function useTeamState<Value>(select: (state: TeamState) => Value): Value 
     return select(last.current);
   });
 }
+
+/** All of the open team. The screen renders again on any change to it. */
+export const useWholeTeam = () => useTeamState(state => state);
 
 export const useTeam = () => useTeamState(state => state.team);
 

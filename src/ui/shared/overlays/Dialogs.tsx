@@ -1,4 +1,4 @@
-import { createContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
@@ -12,7 +12,7 @@ import { Sheet } from './Sheet';
 
 type Wording = { title: string; message?: string };
 type Confirmation = Wording & { action: string; cancel?: string; isDestructive?: boolean };
-export type Choice<Value> = Option<Value> & {
+type Choice<Value> = Option<Value> & {
   detail?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -86,7 +86,15 @@ function dialogsOver(show: (question: Question) => void): Dialogs {
 
 export function DialogsProvider({ children }: { children: ReactNode }) {
   const [question, setQuestion] = useState<Question>();
-  const dialogs = useMemo(() => dialogsOver(setQuestion), []);
+  const [dialogs] = useState(() =>
+    dialogsOver(next =>
+      setQuestion(earlier => {
+        // Whoever asked the earlier question would otherwise wait for ever.
+        earlier?.resolve(earlier.answered?.value);
+        return next;
+      }),
+    ),
+  );
   const answer: Answer = value => setQuestion(asked => asked && { ...asked, answered: { value } });
   return (
     <DialogsContext value={dialogs}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import {
   AccessibilityInfo,
   Animated,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Platform,
@@ -33,6 +34,8 @@ function Panel({ title, onClose, children }: SheetProps) {
   const [translateY] = useState(() => new Animated.Value(RISE));
 
   useEffect(() => {
+    // A keyboard that is already up would not be avoided.
+    Keyboard.dismiss();
     void AccessibilityInfo.isReduceMotionEnabled().then(isStill =>
       Animated.timing(translateY, {
         toValue: 0,
@@ -43,7 +46,7 @@ function Panel({ title, onClose, children }: SheetProps) {
   }, [translateY]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView behavior="padding" onAccessibilityEscape={onClose} style={styles.scrim}>
       <Pressable
         role="button"
         aria-label={t('close')}

@@ -8,6 +8,7 @@ import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { useAction } from '../hooks/useAction';
 import { useSession, useUserState } from '../hooks/useSession';
+import { joinFacts } from '../i18n/joinFacts';
 import { refusalText } from '../i18n/useErrorText';
 import { useLocale } from '../i18n/useFormats';
 import { SPACE } from '../theme/tokens';
@@ -27,7 +28,7 @@ function RefusedNotice({
   const formats = formatsFor({ ...reader, timeZone: state?.team.timeZone ?? reader.timeZone });
   const lines = [
     refusalText(reason, i18n.getFixedT(null, 'errors')),
-    typedValues(write, state, formats, i18n.getFixedT(null, 'terms')).join(' · '),
+    joinFacts(typedValues(write, state, formats, i18n.getFixedT(null, 'terms'))),
     others > 0 && t('others', { count: others }),
   ];
   return (

@@ -1,12 +1,12 @@
 import { SPORT_TRAITS } from '@turnout/core/model/sports';
 import type { TeamRecord } from '@turnout/core/stats/record';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Figure } from '../components/Figure';
 import { ProportionBar } from '../components/ProportionBar';
 import { Stack } from '../components/Stack';
 import { useTeam } from '../hooks/useTeam';
+import { useWidth } from '../hooks/useWidth';
 import { OUTCOME_TONES } from './OutcomeBadge';
 
 // What the figures need at full size to stand clear of each other.
@@ -18,10 +18,10 @@ export function RecordSummary({ record }: { record: TeamRecord }) {
   const { wins, draws, losses, goalsFor: scored, goalsAgainst: conceded } = record;
   const label = t(`terms:unit.${SPORT_TRAITS[useTeam().sport].teamUnit}`);
   const balance = `${scored}:${conceded}`;
-  const [width, setWidth] = useState(0);
-  const isSmall = width > 0 && width < THREE_FIGURES_WIDTH + balance.length * DIGIT_WIDTH;
+  const { width = Infinity, onLayout } = useWidth();
+  const isSmall = width < THREE_FIGURES_WIDTH + balance.length * DIGIT_WIDTH;
   return (
-    <Stack gap="md" onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <Stack gap="md" onLayout={onLayout}>
       <Stack row wrap gap="sm" justify="space-between">
         <Figure isSmall={isSmall} value={wins} label={t('wins')} />
         <Figure isSmall={isSmall} value={draws} label={t('draws')} />

@@ -13,7 +13,6 @@ const light = {
   accentOnInset: '#047857',
   warning: '#B45309',
   danger: '#B91C1C',
-  dangerOnInset: '#B91C1C',
   scrim: 'rgba(15, 23, 42, 0.5)',
   // The next-match card looks the same in both themes.
   heroTop: '#047857',
@@ -40,7 +39,6 @@ const dark: Palette = {
   accentOnInset: '#34D399',
   warning: '#F59E0B',
   danger: '#F87171',
-  dangerOnInset: '#FCA5A5',
   scrim: 'rgba(2, 6, 23, 0.7)',
 };
 

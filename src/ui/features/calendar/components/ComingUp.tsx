@@ -4,7 +4,8 @@ import { Button } from '@ui/shared/components/Button';
 import { Pill } from '@ui/shared/components/Pill';
 import { Section } from '@ui/shared/components/Section';
 import { Text } from '@ui/shared/components/Text';
-import { useShareText } from '@ui/shared/match/useShareText';
+import { useShareText } from '@ui/shared/hooks/useShareText';
+import { useSharer } from '@ui/shared/match/useSharer';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,7 +19,8 @@ type ComingUpProps = { coming: Match[]; listedAbove: Match[]; now: string };
 
 export function ComingUp({ coming, listedAbove, now }: ComingUpProps) {
   const { t } = useTranslation(['calendar', 'common']);
-  const share = useShareText(fixturesText, coming);
+  const sharer = useSharer();
+  const share = useShareText(() => fixturesText(coming, sharer));
   const [shown, setShown] = useState(AT_FIRST);
   const others = coming.filter(match => !listedAbove.includes(match));
   return (

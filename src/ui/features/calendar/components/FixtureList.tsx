@@ -1,5 +1,5 @@
 import { answerOf, standingOf } from '@turnout/core/model/attendance';
-import { isFinished, outcomeOf, type Match } from '@turnout/core/model/match';
+import { isFinished, type Match } from '@turnout/core/model/match';
 import { phaseOf, type Phase } from '@turnout/core/schedule/phase';
 import { dateOf } from '@turnout/core/time/zone';
 import { Chip } from '@ui/shared/components/Chip';
@@ -8,10 +8,12 @@ import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useMe, useTeam, useTeamState } from '@ui/shared/hooks/useTeam';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { useFormats } from '@ui/shared/i18n/useFormats';
-import { PHASE_TONES, STANDING_LOOKS } from '@ui/shared/match/looks';
+import { FinalScore } from '@ui/shared/match/FinalScore';
+import { STANDING_LOOKS } from '@ui/shared/match/looks';
+import { PhaseChip } from '@ui/shared/match/PhaseChip';
 import { useNavigator } from '@ui/shared/navigation/routes';
-import { OutcomeBadge } from '@ui/shared/team/OutcomeBadge';
 import { SPACE } from '@ui/shared/theme/tokens';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,20 +30,13 @@ function Status({ match, phase }: FixtureProps) {
     const look = standing === 'noAnswer' ? undefined : STANDING_LOOKS[standing];
     return <Chip {...look} label={t(`standing.${standing}`)} />;
   }
-  if (phase !== 'finished') return <Chip tone={PHASE_TONES[phase]} label={t(`phase.${phase}`)} />;
-  return (
-    isFinished(match) && (
-      <Stack row gap="sm">
-        <Text variant="figure">{`${match.teamScore}–${match.opponentScore}`}</Text>
-        <OutcomeBadge outcome={outcomeOf(match)} />
-      </Stack>
-    )
-  );
+  if (phase !== 'finished') return <PhaseChip phase={phase} />;
+  return isFinished(match) && <FinalScore match={match} />;
 }
 
 const Fixture = memo(({ match, phase }: FixtureProps) => {
   const { t } = useTranslation('terms');
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const formats = useFormats();
   const date = dateOf(match.startsAt, useTeam().timeZone);
   const details = [
@@ -51,10 +46,7 @@ const Fixture = memo(({ match, phase }: FixtureProps) => {
     match.venueName,
   ];
   return (
-    <Touchable
-      onPress={() => navigator.navigate('Match', { matchId: match.id })}
-      style={styles.fixture}
-    >
+    <Touchable onPress={() => navigate('Match', { matchId: match.id })} style={styles.fixture}>
       <Stack align="center" style={styles.date}>
         <Text variant="figure" style={styles.dayNumber}>
           {Number(date.slice(8))}
@@ -71,7 +63,7 @@ const Fixture = memo(({ match, phase }: FixtureProps) => {
           <Status match={match} phase={phase} />
         </Stack>
         <Text variant="meta" tone="secondary">
-          {details.filter(Boolean).join(' · ')}
+          {joinFacts(details)}
         </Text>
       </Stack>
     </Touchable>

@@ -21,21 +21,17 @@ import { useCalendar } from '../hooks/useCalendar';
 
 export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Calendar'>) {
   const { t } = useTranslation(['calendar', 'common', 'matches']);
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const formats = useFormats();
   const isManager = useIsManager();
   const chosen = route.params?.date;
   const choose = useCallback((date: string) => navigation.setParams({ date }), [navigation]);
   const { now, today, day, matchDays, ofDay, coming, dayInMonthBeside } = useCalendar(chosen);
-  const schedule = (date?: string) => navigator.navigate('MatchEditor', { date });
+  const schedule = (date?: string) => navigate('MatchEditor', { date });
 
   const actions = (
     <>
-      <RoundButton
-        icon="history"
-        label={t('history')}
-        onPress={() => navigator.navigate('History')}
-      />
+      <RoundButton icon="history" label={t('history')} onPress={() => navigate('History')} />
       {isManager && (
         <RoundButton
           isPrimary
@@ -81,7 +77,7 @@ export function CalendarScreen({ route, navigation }: BottomTabScreenProps<TabRo
           kind="secondary"
           icon="calendar-import-outline"
           label={t('importFixtures')}
-          onPress={() => navigator.navigate('ImportFixtures')}
+          onPress={() => navigate('ImportFixtures')}
         />
       )}
     </Screen>

@@ -34,7 +34,7 @@ export function ExpenseEditor(origin: ExpenseOrigin) {
         label={t('description')}
         autoFocus={!origin.expense}
         enterKeyHint="next"
-        submitBehavior="submit"
+
         onSubmitEditing={() => form.setFocus('amount')}
       />
       <BoundText

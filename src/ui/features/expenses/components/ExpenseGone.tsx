@@ -1,12 +1,7 @@
-import { EmptyState } from '@ui/shared/components/EmptyState';
-import { Screen } from '@ui/shared/components/Screen';
+import { GoneScreen } from '@ui/shared/components/GoneScreen';
 import { useTranslation } from 'react-i18next';
 
 export function ExpenseGone() {
   const { t } = useTranslation('expenses');
-  return (
-    <Screen title={t('title')}>
-      <EmptyState icon="wallet-outline" title={t('gone')} />
-    </Screen>
-  );
+  return <GoneScreen header={t('title')} icon="wallet-outline" title={t('gone')} />;
 }

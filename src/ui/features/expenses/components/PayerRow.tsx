@@ -1,6 +1,6 @@
 import type { Expense } from '@turnout/core/model/expense';
 import { overpaidOn, owedOn, type Payer } from '@turnout/core/money/shares';
-import { Icon } from '@ui/shared/components/Icon';
+import { CheckRow, Tick } from '@ui/shared/components/CheckRow';
 import { Row } from '@ui/shared/components/Row';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useIsManager, useQueue } from '@ui/shared/hooks/useTeam';
@@ -31,15 +31,6 @@ export function PayerRow({ expense, member, share }: Payer & { expense: Expense 
   }
 
   const row = { leading: <Avatar player={member} />, title: member.playerName, detail: standing() };
-  const tick = !owed && <Icon name="check-circle" size={26} tone="accent" />;
-  if (!isManager) return <Row {...row} trailing={tick} />;
-  return (
-    <Row
-      {...row}
-      role="checkbox"
-      aria-checked={!owed}
-      trailing={tick || <Icon name="circle-outline" size={26} tone="outline" />}
-      onPress={toggle.run}
-    />
-  );
+  if (!isManager) return <Row {...row} trailing={!owed && <Tick isChecked />} />;
+  return <CheckRow {...row} isChecked={!owed} onPress={toggle.run} />;
 }

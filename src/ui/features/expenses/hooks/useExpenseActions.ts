@@ -1,7 +1,7 @@
 import type { Expense } from '@turnout/core/model/expense';
 import { openListText } from '@turnout/core/money/openList';
 import { useAction } from '@ui/shared/hooks/useAction';
-import { useDevice } from '@ui/shared/hooks/useRuntime';
+import { useShareText } from '@ui/shared/hooks/useShareText';
 import { useQueue, useTable, useTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats } from '@ui/shared/i18n/useFormats';
 import { useNavigator } from '@ui/shared/navigation/routes';
@@ -12,15 +12,12 @@ export function useExpenseActions(expense: Expense) {
   const { t } = useTranslation('expenses');
   const { t: paymentWording } = useTranslation('payments');
   const { confirm } = useDialogs();
-  const { sharing } = useDevice();
   const navigation = useNavigator();
   const formats = useFormats();
   const queue = useQueue();
   const state = { team: useTeam(), memberships: useTable('memberships') };
 
-  const share = useAction(() =>
-    sharing.shareText(openListText(state, expense, formats, paymentWording)),
-  );
+  const share = useShareText(() => openListText(state, expense, formats, paymentWording));
   const remove = useAction(async () => {
     if (!(await confirm({ ...t('remove', { returnObjects: true }), isDestructive: true }))) return;
     await queue({ kind: 'deleteExpense', id: expense.id, body: {} });
@@ -29,7 +26,7 @@ export function useExpenseActions(expense: Expense) {
 
   return {
     edit: () => navigation.navigate('ExpenseEditor', { expenseId: expense.id }),
-    share: share.run,
+    share,
     remove: remove.run,
   };
 }

@@ -3,10 +3,9 @@ import { expenseFields, type Expense } from '@turnout/core/model/expense';
 import type { Match } from '@turnout/core/model/match';
 import { decimalsOf, isPayable } from '@turnout/core/money/cents';
 import { dateOf } from '@turnout/core/time/zone';
-import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
-import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
+import { useEditorForm } from '@ui/shared/forms/useEditorForm';
 import { useNow } from '@ui/shared/hooks/useNow';
-import { useTeamState } from '@ui/shared/hooks/useTeam';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useLocale } from '@ui/shared/i18n/useFormats';
 import type { TFunction } from 'i18next';
 import { useWatch } from 'react-hook-form';
@@ -37,11 +36,11 @@ export type ExpenseOrigin = { expense?: Expense; match?: Match };
 export function useExpenseForm({ expense, match }: ExpenseOrigin) {
   const { t } = useTranslation('expenses');
   const { locale } = useLocale();
-  const { team, memberships, attendance } = useTeamState(state => state);
+  const { team, memberships, attendance } = useWholeTeam();
   const now = useNow();
   const save = useSaveExpense({ before: expense, isFromMatch: Boolean(match) });
 
-  const form = useSchemaForm(
+  const form = useEditorForm(
     schemaFor(team.currency, t),
     {
       description: expense?.description ?? '',
@@ -51,10 +50,8 @@ export function useExpenseForm({ expense, match }: ExpenseOrigin) {
       matchId: expense?.matchId ?? match?.id ?? null,
       splitAmong: expense?.shares.length ? expense.shares.map(share => share.membershipId) : null,
     },
-    ({ splitAmong, ...fields }): Promise<void> =>
-      save({ ...fields, splitAmong: splitAmong ?? [] }, markSaved),
+    ({ splitAmong, ...fields }, close) => save({ ...fields, splitAmong: splitAmong ?? [] }, close),
   );
-  const markSaved = useDiscardGuard(form.formState.isDirty);
   const [amount, date, matchId, splitAmong] = useWatch({
     control: form.control,
     name: ['amount', 'date', 'matchId', 'splitAmong'],

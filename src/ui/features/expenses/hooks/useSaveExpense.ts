@@ -3,6 +3,7 @@ import { toCents } from '@turnout/core/money/cents';
 import { payersOf } from '@turnout/core/money/shares';
 import { yearOf } from '@turnout/core/time/zone';
 import { changedFields } from '@ui/shared/forms/changedFields';
+import type { CloseEditor } from '@ui/shared/forms/useEditorForm';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useQueue, useTable } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
@@ -62,18 +63,15 @@ export function useSaveExpense({
     if (isFromMatch || splitAmong.length > 0) navigation.navigate('Expense', { expenseId });
   }
 
-  return async function save(entered: Entered, onSaved: () => void) {
+  return async function save(entered: Entered, close: CloseEditor) {
     if (!opened) {
       const id = newId();
       await queue({ kind: 'addExpense', id, body: entered });
-      onSaved();
-      showNew(id, entered);
-      return;
+      return close(() => showNew(id, entered));
     }
     const body = changesTo(opened, entered);
     if (body?.splitAmong && !(await mayDropPayers(before ?? opened, body.splitAmong))) return;
     if (body) await queue({ kind: 'editExpense', id: opened.id, body });
-    onSaved();
-    navigation.goBack();
+    close();
   };
 }

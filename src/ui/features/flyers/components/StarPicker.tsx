@@ -1,14 +1,14 @@
 import { SPORT_TRAITS } from '@turnout/core/model/sports';
 import { Button } from '@ui/shared/components/Button';
-import { Icon } from '@ui/shared/components/Icon';
+import { CheckRow } from '@ui/shared/components/CheckRow';
 import { Pill } from '@ui/shared/components/Pill';
-import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { MOST_STARS } from '@ui/shared/flyers/content/content';
 import type { Candidate } from '@ui/shared/flyers/content/subject';
 import { useTeam } from '@ui/shared/hooks/useTeam';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { Sheet } from '@ui/shared/overlays/Sheet';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { useState } from 'react';
@@ -52,20 +52,14 @@ export function StarPicker({ candidates, featured, onChange }: StarPickerProps) 
               t('terms:count.assists', { count: player.assists }),
             ];
             return (
-              <Row
+              <CheckRow
                 key={player.id}
-                role="checkbox"
-                aria-checked={!!place}
+                isChecked={!!place}
+                checkedIcon={place}
                 leading={<Avatar player={player} />}
                 title={player.playerName}
-                detail={figures.join(' · ')}
-                trailing={
-                  <Icon
-                    name={place ?? 'circle-outline'}
-                    size={28}
-                    tone={place ? 'accent' : 'outline'}
-                  />
-                }
+                detail={joinFacts(figures)}
+
                 onPress={() => onChange(toggled(ids, player.id))}
               />
             );

@@ -1,11 +1,11 @@
 import type { Match } from '@turnout/core/model/match';
 import { subjectOf } from '@ui/shared/flyers/content/subject';
-import { useTeamState } from '@ui/shared/hooks/useTeam';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useMemo, useState } from 'react';
 
 /** A match's facts, featuring the players in form until the manager picks others. */
 export function useSubject(match: Match) {
-  const state = useTeamState(whole => whole);
+  const state = useWholeTeam();
   const [pickedIds, feature] = useState<string[]>();
   const facts = useMemo(() => subjectOf(state, match), [state, match]);
   const subject = useMemo(() => {

@@ -16,7 +16,7 @@ declare module '@data/store/memory' {
 
 /** The type, template and size, each starting where the manager last left it. */
 export function useTemplateChoice(hasResult: boolean, openedOn?: FlyerType) {
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const isPremium = useIsPremium();
   const [recentIds = [], setRecentIds] = useMemory('flyerTemplates');
   const [size = 'post', setSize] = useMemory('flyerSize');
@@ -39,7 +39,7 @@ export function useTemplateChoice(hasResult: boolean, openedOn?: FlyerType) {
     // A locked one is remembered too, so that it is there on coming back with Premium.
     setRecentIds([...new Set([chosen.id, ...recentIds])]);
     setWantedType(chosen.type);
-    if (isLocked(chosen)) navigator.navigate('Premium');
+    if (isLocked(chosen)) navigate('Premium');
   }
 
   return {

@@ -1,8 +1,9 @@
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
+import { useWidth } from '@ui/shared/hooks/useWidth';
 import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS } from '@ui/shared/theme/tokens';
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCountdown } from '../hooks/useCountdown';
@@ -35,7 +36,8 @@ const Digits = memo(({ unit, value, isCompact }: DigitsProps) => {
 export function Countdown({ startsAt }: { startsAt: string }) {
   const { t } = useTranslation('home');
   const parts = useCountdown(startsAt);
-  const [isNarrow, setIsNarrow] = useState(false);
+  const { width = Infinity, onLayout } = useWidth();
+  const isNarrow = width < WIDTH_FOR_LARGE_DIGITS;
   const { days, hours, minutes } = parts;
   // Without the seconds, which a screen reader would never finish reading.
   const spoken = useMemo(
@@ -48,13 +50,7 @@ export function Countdown({ startsAt }: { startsAt: string }) {
     [t, days, hours, minutes],
   );
   return (
-    <Stack
-      row
-      gap="sm"
-      role="timer"
-      aria-label={spoken}
-      onLayout={event => setIsNarrow(event.nativeEvent.layout.width < WIDTH_FOR_LARGE_DIGITS)}
-    >
+    <Stack row gap="sm" role="timer" aria-label={spoken} onLayout={onLayout}>
       {UNITS.map(unit => (
         <Digits key={unit} unit={unit} value={parts[unit]} isCompact={isNarrow || days > 99} />
       ))}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 /** Stays until somebody has joined the team's founder. */
 export function InvitePrompt() {
   const { t } = useTranslation('home');
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const isAlone = useTeamState(
     state =>
       Object.values(state.memberships).filter(member => member.active && member.userId).length ===
@@ -20,7 +20,7 @@ export function InvitePrompt() {
         icon="account-multiple-plus-outline"
         title={t('invite.title')}
         detail={t('invite.detail')}
-        onPress={() => navigator.navigate('Invite')}
+        onPress={() => navigate('Invite')}
       />
     </RowGroup>
   );

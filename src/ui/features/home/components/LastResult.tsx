@@ -4,6 +4,7 @@ import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useTable, useTeam } from '@ui/shared/hooks/useTeam';
+import { scoreText } from '@ui/shared/match/scoreText';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { FormBadges } from '@ui/shared/team/FormBadges';
 import { useMemo } from 'react';
@@ -19,7 +20,7 @@ export function LastResult() {
   const [last] = finished;
   if (!last) return null;
 
-  const score = `${last.teamScore}–${last.opponentScore}`;
+  const score = scoreText(last);
   return (
     <Touchable onPress={() => navigate('Match', { matchId: last.id })}>
       <Card>

@@ -16,17 +16,13 @@ import { NextMatchCard } from './NextMatchCard';
 
 function NoUpcomingMatch() {
   const { t } = useTranslation(['home', 'matches']);
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const { role } = useMe();
   const { icon } = SPORT_TRAITS[useTeam().sport];
   return (
     <EmptyState icon={icon} title={t('noMatch.title')} message={t(`noMatch.${role}`)}>
       {role === 'manager' && (
-        <Button
-          icon="plus"
-          label={t('matches:schedule')}
-          onPress={() => navigator.navigate('MatchEditor')}
-        />
+        <Button icon="plus" label={t('matches:schedule')} onPress={() => navigate('MatchEditor')} />
       )}
     </EmptyState>
   );
@@ -34,7 +30,7 @@ function NoUpcomingMatch() {
 
 function Shortcuts({ match }: { match: Match }) {
   const { t } = useTranslation('home');
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const isManager = useIsManager();
   const openMap = useOpenMap(match);
   return (
@@ -46,7 +42,7 @@ function Shortcuts({ match }: { match: Match }) {
           kind="secondary"
           icon="image-outline"
           label={t('flyer')}
-          onPress={() => navigator.navigate('FlyerStudio', { matchId: match.id })}
+          onPress={() => navigate('FlyerStudio', { matchId: match.id })}
         />
       )}
       {openMap && (

@@ -1,9 +1,9 @@
 import { Button } from '@ui/shared/components/Button';
 import { Notice } from '@ui/shared/components/Notice';
 import { Stack } from '@ui/shared/components/Stack';
-import { usePastMatches } from '@ui/shared/hooks/usePastMatches';
 import { useIsManager } from '@ui/shared/hooks/useTeam';
 import { useFormats } from '@ui/shared/i18n/useFormats';
+import { usePastMatches } from '@ui/shared/match/usePastMatches';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 

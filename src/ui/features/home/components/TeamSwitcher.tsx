@@ -23,7 +23,7 @@ import { StyleSheet } from 'react-native';
 
 function TeamChoices({ onChosen }: { onChosen(): void }) {
   const { t } = useTranslation(['home', 'terms']);
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const reader = useLocale();
   const now = useNow();
   const openId = useTeam().id;
@@ -63,14 +63,14 @@ function TeamChoices({ onChosen }: { onChosen(): void }) {
           kind="secondary"
           icon="plus"
           label={t('switcher.create')}
-          onPress={choosing(() => navigator.navigate('CreateTeam'))}
+          onPress={choosing(() => navigate('CreateTeam'))}
         />
         <Button
           grow
           kind="secondary"
           icon="login-variant"
           label={t('switcher.join')}
-          onPress={choosing(() => navigator.navigate('JoinTeam'))}
+          onPress={choosing(() => navigate('JoinTeam'))}
         />
       </Stack>
     </>

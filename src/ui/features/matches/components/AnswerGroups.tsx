@@ -9,6 +9,7 @@ import { Section } from '@ui/shared/components/Section';
 import { Segments } from '@ui/shared/components/Segments';
 import { Text } from '@ui/shared/components/Text';
 import { useIsManager } from '@ui/shared/hooks/useTeam';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { STANDING_LOOKS } from '@ui/shared/match/looks';
 import { useTurnout } from '@ui/shared/match/useTurnout';
 import { Avatar } from '@ui/shared/team/Avatar';
@@ -31,7 +32,7 @@ export function AnswerGroups({ match }: { match: Match }) {
   function detailOf({ id, shirtNumber, position }: Membership) {
     const answer = answerOf(answers, id);
     if (answer?.outdated) return t(`answers.beforeMove.${answer.response}`);
-    return [shirtNumber?.toString(), position].filter(Boolean).join(' · ');
+    return joinFacts([shirtNumber?.toString(), position]);
   }
 
   const list = (standing: Standing) => (

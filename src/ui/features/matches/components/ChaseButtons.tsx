@@ -1,14 +1,12 @@
 import type { Match } from '@turnout/core/model/match';
 import type { NudgeReply } from '@turnout/core/reminders/chasing';
 import { noticeTexts } from '@turnout/core/reminders/texts';
-import { phaseOf } from '@turnout/core/schedule/phase';
 import { Button } from '@ui/shared/components/Button';
 import { Stack } from '@ui/shared/components/Stack';
 import { useAction } from '@ui/shared/hooks/useAction';
-import { useNow } from '@ui/shared/hooks/useNow';
-import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useSession } from '@ui/shared/hooks/useSession';
-import { useMe, useTeamState } from '@ui/shared/hooks/useTeam';
+import { useShareText } from '@ui/shared/hooks/useShareText';
+import { useMe, useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useLocale } from '@ui/shared/i18n/useFormats';
 import { useTurnout } from '@ui/shared/match/useTurnout';
 import { useToast } from '@ui/shared/overlays/Toasts';
@@ -42,16 +40,11 @@ function NudgeButton({ matchId }: { matchId: string }) {
 
 export function ChaseButtons({ match }: { match: Match }) {
   const { t } = useTranslation('reminders', { keyPrefix: 'chase' });
-  const { sharing } = useDevice();
   const reader = useLocale();
   const me = useMe();
-  const state = useTeamState(whole => whole);
+  const state = useWholeTeam();
   const { turnout } = useTurnout(match.id);
-  const share = useAction(() =>
-    sharing.shareText(noticeTexts(state.team, reader).chatList(state, match)),
-  );
-  const now = useNow([match.startsAt]);
-  if (me.role !== 'manager' || phaseOf(match, now) !== 'upcoming') return null;
+  const share = useShareText(() => noticeTexts(state.team, reader).chatList(state, match));
 
   const canNudge = turnout.noAnswer.some(({ id }) => id !== me.id);
   return (
@@ -61,7 +54,7 @@ export function ChaseButtons({ match }: { match: Match }) {
         grow
         icon="format-list-numbered"
         label={t('shareList')}
-        onPress={share.run}
+        onPress={share}
       />
       {canNudge && <NudgeButton matchId={match.id} />}
     </Stack>

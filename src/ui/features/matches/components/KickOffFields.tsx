@@ -1,12 +1,9 @@
 import { MAX_REPEATS } from '@turnout/core/schedule/repeats';
 import { addDaysToDate } from '@turnout/core/time/zone';
-import { Row } from '@ui/shared/components/Row';
-import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Stack } from '@ui/shared/components/Stack';
-import { Text } from '@ui/shared/components/Text';
 import { Bound } from '@ui/shared/forms/Bound';
 import { DateTimeField } from '@ui/shared/forms/DateTimeField';
-import { Stepper } from '@ui/shared/forms/Stepper';
+import { StepperField } from '@ui/shared/forms/StepperField';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats } from '@ui/shared/i18n/useFormats';
@@ -32,28 +29,15 @@ function RepeatField({
   const day = firstDate && formats.day(addDaysToDate(firstDate, 7 * (count - 1)));
   const series = day ? t('editor.repeatsUntil', { count, day }) : undefined;
   return (
-    <Stack gap="xs">
-      <RowGroup>
-        <Row
-          title={t('editor.repeat')}
-          detail={count > 1 ? series : t('editor.once')}
-          trailing={
-            <Stepper
-              label={t('editor.repeat')}
-              min={1}
-              max={MAX_REPEATS}
-              value={count}
-              onChange={onChange}
-            />
-          }
-        />
-      </RowGroup>
-      {error && (
-        <Text role="alert" variant="meta" tone="danger">
-          {error.message}
-        </Text>
-      )}
-    </Stack>
+    <StepperField
+      label={t('editor.repeat')}
+      hint={count > 1 ? series : t('editor.once')}
+      error={error?.message}
+      min={1}
+      max={MAX_REPEATS}
+      value={count}
+      onChange={onChange}
+    />
   );
 }
 

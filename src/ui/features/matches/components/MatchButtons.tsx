@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 export function MatchButtons({ match, phase }: { match: Match; phase: Phase }) {
   const { t } = useTranslation('matches');
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const isManager = useIsManager();
   const matchId = match.id;
   return (
@@ -18,7 +18,7 @@ export function MatchButtons({ match, phase }: { match: Match; phase: Phase }) {
         <Button
           icon="scoreboard-outline"
           label={t('recordResult')}
-          onPress={() => navigator.navigate('RecordResult', { matchId })}
+          onPress={() => navigate('RecordResult', { matchId })}
         />
       )}
       <Stack row wrap gap="sm">
@@ -30,7 +30,7 @@ export function MatchButtons({ match, phase }: { match: Match; phase: Phase }) {
             icon="image-outline"
             label={t('makeFlyer')}
             onPress={() =>
-              navigator.navigate('FlyerStudio', {
+              navigate('FlyerStudio', {
                 matchId,
                 type: phase === 'finished' ? 'result' : undefined,
               })

@@ -1,11 +1,11 @@
 import { isFinished, outcomeOf, type FinishedMatch, type Match } from '@turnout/core/model/match';
 import type { Phase } from '@turnout/core/schedule/phase';
-import { Chip } from '@ui/shared/components/Chip';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { useTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats, useLocale } from '@ui/shared/i18n/useFormats';
-import { PHASE_TONES } from '@ui/shared/match/looks';
+import { PhaseChip } from '@ui/shared/match/PhaseChip';
+import { scoreText } from '@ui/shared/match/scoreText';
 import { OUTCOME_TONES } from '@ui/shared/team/OutcomeBadge';
 import { Versus } from '@ui/shared/team/Versus';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,9 @@ function ScoreHeading({ match }: { match: FinishedMatch }) {
   return (
     <Stack gap="sm">
       <Versus team={useTeam()} opponent={match.opponent}>
-        <Text variant="score" centered>{`${match.teamScore}–${match.opponentScore}`}</Text>
+        <Text variant="score" centered>
+          {scoreText(match)}
+        </Text>
         <Text variant="meta" tone={OUTCOME_TONES[outcome]} centered>
           {t(`outcome.${outcome}`)}
         </Text>
@@ -30,7 +32,6 @@ function ScoreHeading({ match }: { match: FinishedMatch }) {
 }
 
 export function MatchHeading({ match, phase }: { match: Match; phase: Phase }) {
-  const { t } = useTranslation('terms');
   const team = useTeam();
   const formats = useFormats();
   const { hour12 } = useLocale();
@@ -52,7 +53,7 @@ export function MatchHeading({ match, phase }: { match: Match; phase: Phase }) {
       </Versus>
       {phase !== 'upcoming' && phase !== 'finished' && (
         <Stack align="center">
-          <Chip tone={PHASE_TONES[phase]} label={t(`phase.${phase}`)} />
+          <PhaseChip phase={phase} />
         </Stack>
       )}
     </Stack>

@@ -7,6 +7,7 @@ import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Section } from '@ui/shared/components/Section';
 import { useTable, useTeam } from '@ui/shared/hooks/useTeam';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +39,7 @@ export function MatchScorers({ match }: { match: FinishedMatch }) {
                 <Avatar player={memberships[membershipId] ?? { playerName, photoUrl: null }} />
               }
               title={playerName}
-              detail={feats.filter(Boolean).join(' · ')}
+              detail={joinFacts(feats)}
               trailing={awards > 0 && <Icon name="star" size={24} tone="warning" />}
               onPress={() => navigate('Player', { membershipId })}
             />

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 export function useAnswerFor(match: Match) {
   const { t } = useTranslation(['matches', 'terms']);
   const { choose } = useDialogs();
-  const navigator = useNavigator();
+  const { navigate } = useNavigator();
   const isManager = useIsManager();
   const queue = useQueue();
   const answer = useAnswer(match);
@@ -43,7 +43,7 @@ export function useAnswerFor(match: Match) {
 
   return useAction(async ({ id: membershipId, playerName }: Membership, standing: Standing) => {
     const chosen = isManager ? await ask(playerName, standing) : 'view';
-    if (chosen === 'view') navigator.navigate('Player', { membershipId });
+    if (chosen === 'view') navigate('Player', { membershipId });
     else if (chosen === 'moveUp')
       await queue({ kind: 'moveUp', id: match.id, body: { membershipId } });
     else if (chosen) await answer(chosen, membershipId);

@@ -1,6 +1,7 @@
 import type { Match } from '@turnout/core/model/match';
 import { changesOf, type MatchEntry } from '@turnout/core/schedule/matchEntry';
 import { isBigMove } from '@turnout/core/schedule/repeats';
+import type { CloseEditor } from '@ui/shared/forms/useEditorForm';
 import { useQueue, useTable, useTeam } from '@ui/shared/hooks/useTeam';
 import { useDialogs } from '@ui/shared/overlays/Dialogs';
 import { useTranslation } from 'react-i18next';
@@ -39,22 +40,22 @@ export function useEditMatch(match: Match) {
       ],
     });
 
-  async function save(entry: MatchEntry) {
+  async function save(entry: MatchEntry, close: CloseEditor) {
     const changes = changesOf(match, entry, timeZone);
-    if (Object.keys(changes).length === 0) return true;
+    if (Object.keys(changes).length === 0) return close();
 
     const isInSeries = followers.length > 0 && match.status !== 'finished';
     const scope = isInSeries ? await askScope({ title: t('editor.seriesTitle') }) : 'this';
-    if (!scope) return false;
+    if (!scope) return;
 
     const edited = scope === 'following' ? [match, ...followers] : [match];
     const move = { from: match.startsAt, to: changes.startsAt ?? match.startsAt };
     const keepAnswers =
       isBigMove(move, timeZone) && edited.some(hasAnswersAtStake) && (await askToKeepAnswers());
-    if (keepAnswers === undefined) return false;
+    if (keepAnswers === undefined) return;
 
     await queue({ kind: 'editMatch', id: match.id, body: { ...changes, scope, keepAnswers } });
-    return true;
+    close();
   }
 
   return { initial: formValuesOf(match, timeZone), save };

@@ -8,7 +8,7 @@ import { useSeries } from './useSeries';
 
 export function useManageMatch(match: Match) {
   const { t } = useTranslation('matches');
-  const navigator = useNavigator();
+  const navigation = useNavigator();
   const queue = useQueue();
   const { confirm } = useDialogs();
   const { followers, askScope } = useSeries(match);
@@ -25,16 +25,16 @@ export function useManageMatch(match: Match) {
   }
 
   return {
-    edit: () => navigator.navigate('MatchEditor', { matchId }),
-    record: () => navigator.navigate('RecordResult', { matchId }),
-    addExpense: () => navigator.navigate('ExpenseEditor', { matchId }),
+    edit: () => navigation.navigate('MatchEditor', { matchId }),
+    record: () => navigation.navigate('RecordResult', { matchId }),
+    addExpense: () => navigation.navigate('ExpenseEditor', { matchId }),
     cancel: () => changeStatus('cancel'),
     reinstate: () => changeStatus('reinstate'),
     async remove() {
       if (!(await confirm({ ...t('delete', { returnObjects: true }), isDestructive: true })))
         return;
       await queue({ kind: 'deleteMatch', id: matchId, body: {} });
-      navigator.goBack();
+      navigation.goBack();
     },
   };
 }

@@ -1,4 +1,5 @@
 import { newMatchesOf, type MatchEntry } from '@turnout/core/schedule/matchEntry';
+import type { CloseEditor } from '@ui/shared/forms/useEditorForm';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useQueue, useTable, useTeam } from '@ui/shared/hooks/useTeam';
@@ -21,11 +22,11 @@ export function useNewMatch(date: string | undefined) {
     ...(date && { date }),
   }));
 
-  async function save(entry: MatchEntry) {
+  async function save(entry: MatchEntry, close: CloseEditor) {
     const bodies = newMatchesOf(entry, team.timeZone, newId());
     await queue(...bodies.map(body => ({ kind: 'createMatch' as const, id: newId(), body })));
     toast(t('editor.scheduled', { count: bodies.length }));
-    return true;
+    close();
   }
 
   return { initial, save };

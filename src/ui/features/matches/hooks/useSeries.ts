@@ -1,6 +1,6 @@
 import type { Match } from '@turnout/core/model/match';
 import { followersOf } from '@turnout/core/writes/series';
-import { useTeamState } from '@ui/shared/hooks/useTeam';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats } from '@ui/shared/i18n/useFormats';
 import { useDialogs } from '@ui/shared/overlays/Dialogs';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +12,7 @@ export function useSeries(match: Match) {
   const { t } = useTranslation(['matches', 'terms']);
   const { choose } = useDialogs();
   const formats = useFormats();
-  const followers = followersOf(
-    useTeamState(state => state),
-    match,
-    'following',
-  );
+  const followers = followersOf(useWholeTeam(), match, 'following');
 
   const askScope = ({ title, message, isDestructive }: Question) =>
     choose({

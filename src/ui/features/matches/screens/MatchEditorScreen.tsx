@@ -1,10 +1,10 @@
 import type { Match } from '@turnout/core/model/match';
 import { useTable } from '@ui/shared/hooks/useTeam';
+import { MatchGone } from '@ui/shared/match/MatchGone';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { useState } from 'react';
 
 import { MatchForm } from '../components/MatchForm';
-import { MissingMatch } from '../components/MissingMatch';
 import { useEditMatch } from '../hooks/useEditMatch';
 import { useNewMatch } from '../hooks/useNewMatch';
 
@@ -22,5 +22,5 @@ export function MatchEditorScreen({ route }: ScreenProps<'MatchEditor'>) {
   // As it was on opening: what another manager changes meanwhile is not this user's edit.
   const [opened] = useState(matchId ? matches[matchId] : undefined);
   if (!matchId) return <NewMatch date={date} />;
-  return opened ? <EditMatch match={opened} /> : <MissingMatch />;
+  return opened ? <EditMatch match={opened} /> : <MatchGone />;
 }

@@ -1,8 +1,9 @@
-import type { Match } from '@turnout/core/model/match';
+import { isFinished, type Match } from '@turnout/core/model/match';
 import { phaseOf, turningPointsOf } from '@turnout/core/schedule/phase';
 import { Screen } from '@ui/shared/components/Screen';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useIsManager, useTeamState } from '@ui/shared/hooks/useTeam';
+import { MatchGone } from '@ui/shared/match/MatchGone';
 import { RsvpCard } from '@ui/shared/match/RsvpCard';
 import { TeamTimeNote } from '@ui/shared/match/TeamTimeNote';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
@@ -14,8 +15,8 @@ import { MatchButtons } from '../components/MatchButtons';
 import { MatchHeading } from '../components/MatchHeading';
 import { MatchInfo } from '../components/MatchInfo';
 import { MatchMenu } from '../components/MatchMenu';
-import { MissingMatch } from '../components/MissingMatch';
-import { ResultDetails } from '../components/ResultDetails';
+import { MatchScorers } from '../components/MatchScorers';
+import { RecordAgainst } from '../components/RecordAgainst';
 
 function MatchDetail({ match }: { match: Match }) {
   const { t } = useTranslation('matches');
@@ -29,15 +30,16 @@ function MatchDetail({ match }: { match: Match }) {
       <MatchInfo match={match} />
       <MatchButtons match={match} phase={phase} />
       {isComing && <RsvpCard match={match} hasStarted={phase === 'inProgress'} />}
-      {phase === 'finished' && <ResultDetails match={match} />}
-      <ChaseButtons match={match} />
+      {isFinished(match) && <MatchScorers match={match} />}
+      {phase === 'finished' && <RecordAgainst match={match} />}
+      {isManager && phase === 'upcoming' && <ChaseButtons match={match} />}
       <AnswerGroups match={match} />
-      {phase !== 'finished' && <ResultDetails match={match} />}
+      {phase !== 'finished' && <RecordAgainst match={match} />}
     </Screen>
   );
 }
 
 export function MatchScreen({ route }: ScreenProps<'Match'>) {
   const match = useTeamState(state => state.matches[route.params.matchId]);
-  return match ? <MatchDetail match={match} /> : <MissingMatch />;
+  return match ? <MatchDetail match={match} /> : <MatchGone />;
 }

@@ -2,7 +2,6 @@ import { Icon } from '@ui/shared/components/Icon';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { TEMPLATES } from '@ui/shared/flyers/catalogue';
-import { TemplatePreview } from '@ui/shared/flyers/TemplatePreview';
 import { useTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats } from '@ui/shared/i18n/useFormats';
 import { themedStyles, usePalette } from '@ui/shared/theme/theme';
@@ -12,6 +11,7 @@ import { ActivityIndicator } from 'react-native';
 
 import type { PremiumState } from '../hooks/usePremium';
 import { Showcase } from './Showcase';
+import { TemplatePreview } from './TemplatePreview';
 
 const SAMPLES = [
   TEMPLATES.find(({ isStar }) => isStar),

@@ -1,8 +1,8 @@
 import { RoundButton } from '@ui/shared/components/RoundButton';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
+import { useWidth } from '@ui/shared/hooks/useWidth';
 import { RADIUS } from '@ui/shared/theme/tokens';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { REPORT_TITLES, type Sheet } from '../sheets/sheets';
 
 export function ReportPreview({ sheet, onTurn }: { sheet: Sheet; onTurn(page: number): void }) {
   const { t } = useTranslation(['premium', 'terms']);
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   const { report, page, pages } = sheet;
   return (
     <>
@@ -20,9 +20,9 @@ export function ReportPreview({ sheet, onTurn }: { sheet: Sheet; onTurn(page: nu
         role="img"
         aria-label={t('reports.preview', { title: t(REPORT_TITLES[report.kind]) })}
         style={styles.frame}
-        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        onLayout={onLayout}
       >
-        {width > 0 && <ReportSheet sheet={sheet} width={width} />}
+        {!!width && <ReportSheet sheet={sheet} width={width} />}
       </View>
       {pages > 1 && (
         <Stack row justify="space-between">

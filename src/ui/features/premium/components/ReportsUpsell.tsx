@@ -2,7 +2,7 @@ import { REPORT_KINDS, reportOf } from '@turnout/core/reports/report';
 import { Button } from '@ui/shared/components/Button';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
-import { useTeamState } from '@ui/shared/hooks/useTeam';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
@@ -12,8 +12,8 @@ import { Showcase } from './Showcase';
 
 export function ReportsUpsell({ year }: { year: number }) {
   const { t } = useTranslation('premium');
-  const navigator = useNavigator();
-  const state = useTeamState(whole => whole);
+  const { navigate } = useNavigator();
+  const state = useWholeTeam();
   const firstPages = REPORT_KINDS.map(kind => {
     const report = reportOf(state, kind, year);
     return sheetsOf(report)[0] ?? { report, page: 1, pages: 1 };
@@ -33,11 +33,7 @@ export function ReportsUpsell({ year }: { year: number }) {
           </Text>
         </Stack>
       </Showcase>
-      <Button
-        icon="crown"
-        label={t('reports.upsell.action')}
-        onPress={() => navigator.navigate('Premium')}
-      />
+      <Button icon="crown" label={t('reports.upsell.action')} onPress={() => navigate('Premium')} />
     </>
   );
 }

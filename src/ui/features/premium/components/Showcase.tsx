@@ -1,8 +1,9 @@
 import { useTeam } from '@ui/shared/hooks/useTeam';
-import { Turf } from '@ui/shared/team/Turf';
+import { useWidth } from '@ui/shared/hooks/useWidth';
+import { TurfCard } from '@ui/shared/team/TurfCard';
 import { themedStyles } from '@ui/shared/theme/theme';
-import { RADIUS, SPACE } from '@ui/shared/theme/tokens';
-import { useState, type ReactNode } from 'react';
+import { SPACE } from '@ui/shared/theme/tokens';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 type ShowcaseProps<Item> = {
@@ -21,14 +22,13 @@ const PLACES = [
 /** A card with three pieces of the team's own artwork, fanned out above its text. */
 export function Showcase<Item>({ items, renderItem, children }: ShowcaseProps<Item>) {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useWidth();
   return (
-    <View style={styles.card}>
-      <Turf sport={useTeam().sport} />
-      <View style={styles.fan} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
+    <TurfCard sport={useTeam().sport}>
+      <View style={styles.fan} onLayout={onLayout}>
         {PLACES.map(({ share, style }, at) => {
           const item = items[at];
-          return item && width > 0 ? (
+          return item && width ? (
             <View key={at} style={[styles.piece, style]}>
               {renderItem(item, Math.round(width * share))}
             </View>
@@ -36,18 +36,11 @@ export function Showcase<Item>({ items, renderItem, children }: ShowcaseProps<It
         })}
       </View>
       {children}
-    </View>
+    </TurfCard>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  card: {
-    gap: SPACE.md,
-    padding: SPACE.lg,
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    backgroundColor: palette.heroBottom,
-  },
   fan: { aspectRatio: 1.85, alignItems: 'center', justifyContent: 'center' },
   piece: {
     position: 'absolute',

@@ -1,5 +1,5 @@
 import { reportOf, type Report, type ReportKind } from '@turnout/core/reports/report';
-import { useIsManager, useIsPremium, useTeamState } from '@ui/shared/hooks/useTeam';
+import { useIsManager, useIsPremium, useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useMemo, useState } from 'react';
 
 import { sheetsOf, type Sheet } from '../sheets/sheets';
@@ -13,7 +13,7 @@ type ReportsState =
 export function useReports(year: number) {
   const isPremium = useIsPremium();
   const isManager = useIsManager();
-  const teamState = useTeamState(whole => whole);
+  const teamState = useWholeTeam();
   const [{ kind, page }, show] = useState({ kind: 'scorers' as ReportKind, page: 1 });
   const report = useMemo(() => reportOf(teamState, kind, year), [teamState, kind, year]);
 

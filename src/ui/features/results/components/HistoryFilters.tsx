@@ -1,10 +1,8 @@
-import { Icon } from '@ui/shared/components/Icon';
 import { Pill } from '@ui/shared/components/Pill';
 import { Stack } from '@ui/shared/components/Stack';
-import { TextField } from '@ui/shared/forms/TextField';
-import { SPACE } from '@ui/shared/theme/tokens';
+import { SearchField } from '@ui/shared/forms/SearchField';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { HistoryFilter } from '../hooks/useHistory';
 
@@ -18,19 +16,10 @@ export function HistoryFilters({ years, value, onChange }: HistoryFiltersProps) 
   const { t } = useTranslation('results', { keyPrefix: 'history' });
   return (
     <Stack gap="md">
-      <TextField
+      <SearchField
         label={t('search')}
         value={value.search}
         onChange={search => onChange({ ...value, search })}
-        inputMode="search"
-        enterKeyHint="search"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        trailing={
-          <View style={styles.magnifier}>
-            <Icon name="magnify" tone="secondary" />
-          </View>
-        }
       />
       {years.length > 1 && (
         <ScrollView
@@ -53,5 +42,3 @@ export function HistoryFilters({ years, value, onChange }: HistoryFiltersProps) 
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ magnifier: { alignSelf: 'center', paddingRight: SPACE.md } });

@@ -1,5 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { GroupCell } from '@ui/shared/components/GroupCell';
+import { LongList } from '@ui/shared/components/LongList';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { SPACE } from '@ui/shared/theme/tokens';
@@ -51,16 +52,13 @@ export function HistoryList({ items, filter, children }: HistoryListProps) {
 
   return (
     <Stack grow onLayout={onLayout}>
-      <FlashList
+      <LongList
         ref={list}
         data={items}
         renderItem={({ item }) => <Line item={item} hasPicture={hasPicture} />}
         keyExtractor={item => (item.kind === 'year' ? String(item.year) : item.match.id)}
         getItemType={item => item.kind}
         ListEmptyComponent={children}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Stack>
   );

@@ -2,6 +2,7 @@ import { MAX_PLAYER_FIGURE } from '@turnout/core/model/match';
 import type { Membership } from '@turnout/core/model/membership';
 import { Row } from '@ui/shared/components/Row';
 import { Stepper } from '@ui/shared/forms/Stepper';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +40,7 @@ export function ScorerRow({
   return (
     <Row
       title={player.playerName}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={joinFacts(details)}
       leading={hasPicture && <Avatar player={player} />}
       trailing={
         <Stepper

@@ -2,8 +2,8 @@ import { isFinished, type Match } from '@turnout/core/model/match';
 import { searchByOpponent } from '@turnout/core/stats/opponents';
 import { recordOf, type TeamRecord } from '@turnout/core/stats/record';
 import { byYear } from '@turnout/core/stats/years';
-import { usePastMatches } from '@ui/shared/hooks/usePastMatches';
 import { useTeam } from '@ui/shared/hooks/useTeam';
+import { usePastMatches } from '@ui/shared/match/usePastMatches';
 import { useState } from 'react';
 
 export type HistoryItem =

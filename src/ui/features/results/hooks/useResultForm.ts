@@ -1,10 +1,9 @@
 import type { Match } from '@turnout/core/model/match';
 import { scoreSheetOf } from '@turnout/core/stats/scoreSheet';
 import { recordResult } from '@turnout/core/writes/result';
-import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
-import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
+import { useEditorForm, type CloseEditor } from '@ui/shared/forms/useEditorForm';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
-import { useQueue, useTeamState } from '@ui/shared/hooks/useTeam';
+import { useQueue, useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats } from '@ui/shared/i18n/useFormats';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useDialogs } from '@ui/shared/overlays/Dialogs';
@@ -16,14 +15,14 @@ export function useResultForm(match: Match) {
   const { t } = useTranslation(['results', 'sharing']);
   const { confirm } = useDialogs();
   const { clock } = useRuntime();
-  const navigation = useNavigator();
+  const { navigate } = useNavigator();
   const formats = useFormats();
   const queue = useQueue();
-  const state = useTeamState(all => all);
+  const state = useWholeTeam();
   // Read once, so that no row moves under the thumb when an answer comes in.
   const [sheet] = useState(() => scoreSheetOf(state, match));
 
-  const form = useSchemaForm(
+  const form = useEditorForm(
     recordResult.body,
     {
       teamScore: match.teamScore ?? 0,
@@ -33,17 +32,15 @@ export function useResultForm(match: Match) {
     },
     save,
   );
-  const markSaved = useDiscardGuard(form.formState.isDirty);
 
-  async function save(result: z.output<typeof recordResult.body>) {
+  async function save(result: z.output<typeof recordResult.body>, close: CloseEditor) {
     const early = t('early', { returnObjects: true, kickOff: formats.kickOff(match.startsAt) });
     const isEarly = match.status === 'scheduled' && clock.now() < match.startsAt;
     if (isEarly && !(await confirm(early))) return;
 
     const playerStats = result.playerStats.filter(stat => stat.goals + stat.assists > 0);
     await queue({ kind: 'recordResult', id: match.id, body: { ...result, playerStats } });
-    markSaved();
-    navigation.goBack();
+    close();
 
     const message = t('sharing:score', {
       ...result,
@@ -51,7 +48,7 @@ export function useResultForm(match: Match) {
       opponent: match.opponent,
     });
     if (await confirm({ ...t('saved', { returnObjects: true }), message }))
-      navigation.navigate('FlyerStudio', { matchId: match.id, type: 'result' });
+      navigate('FlyerStudio', { matchId: match.id, type: 'result' });
   }
 
   return { form, sheet };

@@ -1,8 +1,8 @@
 import { isFinished, type Match } from '@turnout/core/model/match';
-import { EmptyState } from '@ui/shared/components/EmptyState';
 import { Screen } from '@ui/shared/components/Screen';
 import { Bound } from '@ui/shared/forms/Bound';
 import { useTeamState } from '@ui/shared/hooks/useTeam';
+import { MatchGone } from '@ui/shared/match/MatchGone';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
@@ -30,12 +30,6 @@ function ResultEditor({ match }: { match: Match }) {
 }
 
 export function RecordResultScreen({ route }: ScreenProps<'RecordResult'>) {
-  const { t } = useTranslation('results');
   const match = useTeamState(state => state.matches[route.params.matchId]);
-  if (match) return <ResultEditor match={match} />;
-  return (
-    <Screen title={t('record')}>
-      <EmptyState icon="calendar-remove-outline" title={t('gone')} />
-    </Screen>
-  );
+  return match ? <ResultEditor match={match} /> : <MatchGone />;
 }

@@ -4,7 +4,7 @@ import { RowGroup } from '@ui/shared/components/RowGroup';
 import { useAction } from '@ui/shared/hooks/useAction';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useSession } from '@ui/shared/hooks/useSession';
-import { useIsManager, useTeam } from '@ui/shared/hooks/useTeam';
+import { useTeam } from '@ui/shared/hooks/useTeam';
 import { useDialogs } from '@ui/shared/overlays/Dialogs';
 import { useToast } from '@ui/shared/overlays/Toasts';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,6 @@ export function AnswerLinkRows({ member }: { member: Membership }) {
   const { confirm } = useDialogs();
   const toast = useToast();
   const team = useTeam();
-  const isManager = useIsManager();
   const name = member.playerName;
   const path = `/teams/${team.id}/memberships/${member.id}/answer-link`;
 
@@ -39,7 +38,6 @@ export function AnswerLinkRows({ member }: { member: Membership }) {
     toast(t('ended'));
   });
 
-  if (!isManager || !member.active) return null;
   return (
     <RowGroup>
       <Row icon="link-variant" title={t('send')} detail={t('sendDetail')} onPress={send.run} />

@@ -1,8 +1,6 @@
 import type { Membership } from '@turnout/core/model/membership';
 import { Row } from '@ui/shared/components/Row';
-import { usePalette } from '@ui/shared/theme/theme';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { useMemberActions, type MemberChange } from '../hooks/useMemberActions';
 
@@ -16,13 +14,13 @@ const LOOKS = {
 
 export function MemberChangeRow({ member, kind }: { member: Membership; kind: MemberChange }) {
   const { t } = useTranslation('roster');
-  const { accent } = usePalette();
   const { change } = useMemberActions(member);
   return (
     <Row
       {...LOOKS[kind]}
       title={t(`${kind}.label`)}
-      trailing={change.isRunning && <ActivityIndicator aria-hidden color={accent} />}
+      trailing={null}
+      isBusy={change.isRunning}
       onPress={() => change.run(kind)}
     />
   );

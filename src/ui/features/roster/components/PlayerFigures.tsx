@@ -7,7 +7,7 @@ import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Section } from '@ui/shared/components/Section';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
-import { useTeamState } from '@ui/shared/hooks/useTeam';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { SPACE } from '@ui/shared/theme/tokens';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,7 @@ import { StyleSheet } from 'react-native';
 
 export function PlayerFigures({ member }: { member: Membership }) {
   const { t } = useTranslation(['terms', 'stats']);
-  const state = useTeamState(all => all);
+  const state = useWholeTeam();
   const { playerUnit } = SPORT_TRAITS[state.team.sport];
   const { allTime, years } = useMemo(() => careerOf(state, member), [state, member]);
   if (!allTime) return null;

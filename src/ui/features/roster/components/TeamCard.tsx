@@ -2,6 +2,7 @@ import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { Stack } from '@ui/shared/components/Stack';
 import { useTeam } from '@ui/shared/hooks/useTeam';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { Crest } from '@ui/shared/team/Crest';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function TeamCard({ playerCount }: { playerCount: number }) {
       <Banner
         picture={<Crest side={team} size={72} isOnHero />}
         name={team.name}
-        facts={facts.join(' · ')}
+        facts={joinFacts(facts)}
       />
       <Card>
         <Stack row wrap gap="sm" justify="space-between">

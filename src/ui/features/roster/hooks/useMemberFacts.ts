@@ -1,5 +1,6 @@
 import type { Membership } from '@turnout/core/model/membership';
 import { useSession } from '@ui/shared/hooks/useSession';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { useTranslation } from 'react-i18next';
 
 /** Words the line under a member's name. */
@@ -14,6 +15,6 @@ export function useMemberFacts() {
       userId === myUserId && t('you'),
       userId === null && t('noAccount'),
     ];
-    return facts.filter(Boolean).join(' · ');
+    return joinFacts(facts);
   };
 }

@@ -1,13 +1,11 @@
 import { playerFields, rosterOf, type Membership } from '@turnout/core/model/membership';
 import { changedFields } from '@ui/shared/forms/changedFields';
 import { typedNumber } from '@ui/shared/forms/typedNumber';
-import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { useEditorForm, type CloseEditor } from '@ui/shared/forms/useEditorForm';
 import { usePictureUpload } from '@ui/shared/forms/usePictureUpload';
-import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useSession } from '@ui/shared/hooks/useSession';
 import { useTable, useTeam } from '@ui/shared/hooks/useTeam';
-import { useNavigator } from '@ui/shared/navigation/routes';
 import { useState } from 'react';
 import type { z } from 'zod';
 
@@ -25,24 +23,21 @@ const formValuesOf = (member?: Membership) => ({
 
 export function usePlayerEditor(membershipId?: string) {
   const { queue, sendNow } = useSession();
-  const { goBack } = useNavigator();
   const { newId } = useDevice();
   const team = useTeam();
   const memberships = useTable('memberships');
   const [id] = useState(membershipId ?? newId);
   const [opened] = useState(memberships[id]);
 
-  async function save(values: z.output<typeof playerForm>) {
+  async function save(values: z.output<typeof playerForm>, close: CloseEditor) {
     const changes = opened ? changedFields(opened, values) : values;
     const send = changes?.photoUrl ? sendNow : queue;
     if (!membershipId) await send(team.id, { kind: 'addPlayer', id, body: values });
     else if (changes) await send(team.id, { kind: 'editMember', id, body: changes });
-    markSaved();
-    goBack();
+    close();
   }
 
-  const form = useSchemaForm(playerForm, formValuesOf(opened), save);
-  const markSaved = useDiscardGuard(form.formState.isDirty);
+  const form = useEditorForm(playerForm, formValuesOf(opened), save);
   const photo = usePictureUpload(url => form.setValue('photoUrl', url, { shouldDirty: true }));
   const number = form.watch('shirtNumber');
   const alsoWearing = rosterOf(memberships).find(

@@ -23,7 +23,7 @@ export function InviteScreen() {
   return (
     <Screen
       title={t('invite.title')}
-      footer={<Button icon="share-variant-outline" label={t('invite.share')} onPress={share.run} />}
+      footer={<Button icon="share-variant-outline" label={t('invite.share')} onPress={share} />}
     >
       <Card style={styles.card}>
         <Stack row gap="sm">

@@ -15,12 +15,7 @@ export function PlayerEditorScreen({ route }: ScreenProps<'PlayerEditor'>) {
   return (
     <Screen
       title={t(membershipId ? 'editor.editTitle' : 'editor.addTitle')}
-      footer={
-        <SubmitButton
-          label={t('common:save')}
-          form={{ ...form, isSaving: form.isSaving || photo.isRunning }}
-        />
-      }
+      footer={<SubmitButton label={t('common:save')} form={form} isWaiting={photo.isRunning} />}
     >
       <PhotoField player={form.watch()} upload={photo} />
       <BoundText

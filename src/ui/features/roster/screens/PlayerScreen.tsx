@@ -1,5 +1,5 @@
 import { findMember } from '@turnout/core/model/teamState';
-import { EmptyState } from '@ui/shared/components/EmptyState';
+import { GoneScreen } from '@ui/shared/components/GoneScreen';
 import { RoundButton } from '@ui/shared/components/RoundButton';
 import { Screen } from '@ui/shared/components/Screen';
 import { useIsManager, useMe, useTeamState } from '@ui/shared/hooks/useTeam';
@@ -18,13 +18,10 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>) {
   const isManager = useIsManager();
   const isMe = useMe().id === member?.id;
 
-  if (!member) {
+  if (!member)
     return (
-      <Screen title={t('player.title')}>
-        <EmptyState icon="account-off-outline" title={t('player.gone')} />
-      </Screen>
+      <GoneScreen header={t('player.title')} icon="account-off-outline" title={t('player.gone')} />
     );
-  }
   const edit = () => navigation.navigate('PlayerEditor', { membershipId: member.id });
   return (
     <Screen
@@ -38,7 +35,7 @@ export function PlayerScreen({ route, navigation }: ScreenProps<'Player'>) {
       <PlayerBanner member={member} />
       {isManager && <RestoreButton member={member} />}
       <PlayerFigures member={member} />
-      <AnswerLinkRows member={member} />
+      {isManager && member.active && <AnswerLinkRows member={member} />}
       {isManager && <ManageMember member={member} />}
     </Screen>
   );

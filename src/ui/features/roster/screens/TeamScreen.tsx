@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { managesTeam, rosterOf, type Membership } from '@turnout/core/model/membership';
 import { GroupCell } from '@ui/shared/components/GroupCell';
+import { LongList } from '@ui/shared/components/LongList';
 import { RoundButton } from '@ui/shared/components/RoundButton';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Screen } from '@ui/shared/components/Screen';
@@ -41,7 +41,7 @@ export function TeamScreen() {
         )
       }
     >
-      <FlashList
+      <LongList
         data={roster}
         keyExtractor={member => member.id}
         renderItem={({ item, index }) => (
@@ -62,8 +62,6 @@ export function TeamScreen() {
           </>
         }
         ListFooterComponentStyle={styles.footer}
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Screen>
   );
@@ -71,5 +69,5 @@ export function TeamScreen() {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: SPACE.sm },
-  footer: { gap: SPACE.md, paddingTop: SPACE.md, paddingBottom: SPACE.xl },
+  footer: { gap: SPACE.md, paddingTop: SPACE.md },
 });

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { spendingOf } from '@turnout/core/stats/spending';
 import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { GroupCell } from '@ui/shared/components/GroupCell';
+import { LongList } from '@ui/shared/components/LongList';
 import { Stack } from '@ui/shared/components/Stack';
 import { useIsManager, useTable } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
@@ -38,12 +38,10 @@ export function ExpensesView({ year }: { year: number }) {
     );
   }
   return (
-    <FlashList
+    <LongList
       data={expenses}
       keyExtractor={expense => expense.id}
-      maintainVisibleContentPosition={{ disabled: true }}
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.list}
+
       ListHeaderComponent={
         <Stack gap="md" style={styles.header}>
           <SpendingSummary year={year} spending={spending} />
@@ -60,6 +58,5 @@ export function ExpensesView({ year }: { year: number }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: SPACE.xl },
   header: { paddingBottom: SPACE.md },
 });

@@ -1,24 +1,26 @@
 import { SPORT_TRAITS } from '@turnout/core/model/sports';
 import type { Leader } from '@turnout/core/stats/players';
+import { yearStats } from '@turnout/core/stats/yearStats';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
-import { useTeam } from '@ui/shared/hooks/useTeam';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { RecordSummary } from '@ui/shared/team/RecordSummary';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useYearStats } from '../hooks/useYearStats';
-import { LeaderTable } from './LeaderTable';
+import { Leaderboard } from './Leaderboard';
 import { MonthChart } from './MonthChart';
 
 export function PerformanceView({ year }: { year: number }) {
   const { t } = useTranslation(['stats', 'results', 'terms']);
   const { navigate } = useNavigator();
-  const { teamUnit } = SPORT_TRAITS[useTeam().sport];
-  const stats = useYearStats(year);
+  const state = useWholeTeam();
+  const { teamUnit } = SPORT_TRAITS[state.team.sport];
+  const stats = useMemo(() => yearStats(state, year), [state, year]);
   const openHistory = () => navigate('History');
   const matchesOf = ({ played }: Leader) => t('terms:count.matches', { count: played });
 
@@ -48,19 +50,19 @@ export function PerformanceView({ year }: { year: number }) {
         scored={stats.goalsPerMonth}
         conceded={stats.goalsAgainstPerMonth}
       />
-      <LeaderTable
+      <Leaderboard
         title={t('terms:topScorers')}
         leaders={stats.topScorers}
         figureOf={leader => leader.goals}
         detailOf={matchesOf}
       />
-      <LeaderTable
+      <Leaderboard
         title={t('terms:assistLeaders')}
         leaders={stats.assistLeaders}
         figureOf={leader => leader.assists}
         detailOf={matchesOf}
       />
-      <LeaderTable
+      <Leaderboard
         title={t('turnout')}
         leaders={stats.turnout}
         figureOf={({ going }) =>

@@ -2,12 +2,12 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { RoundButton } from '@ui/shared/components/RoundButton';
 import { Screen } from '@ui/shared/components/Screen';
 import { SubTabs } from '@ui/shared/components/SubTabs';
-import { YearPicker } from '@ui/shared/components/YearPicker';
 import { useNavigator, type TabRoutes } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
 import { ExpensesView } from '../components/ExpensesView';
 import { PerformanceView } from '../components/PerformanceView';
+import { YearPicker } from '../components/YearPicker';
 import { useStatsYear } from '../hooks/useStatsYear';
 
 export function StatsScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Stats'>) {

@@ -1,11 +1,12 @@
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
-import { KIT_COLORS } from '@ui/shared/theme/kitColors';
 import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+
+import { KIT_COLORS } from '../kitColors';
 
 export function ColorField({ value, onChange }: { value: string; onChange(hex: string): void }) {
   const { t } = useTranslation('teams');

@@ -3,7 +3,7 @@ import { useLocale } from '@ui/shared/i18n/useFormats';
 import { data as isoCurrencies } from 'currency-codes';
 import { useTranslation } from 'react-i18next';
 
-import { SearchField } from './SearchField';
+import { LookupField } from './LookupField';
 
 const CURRENCIES = isoCurrencies
   // ISO 4217 files metals, bond units and test codes under countries named ZZ01 and so on.
@@ -20,7 +20,7 @@ export function CurrencyField(field: { value: string; onChange(code: string): vo
   const { currency: ofPhone } = useLocale();
   const isInUse = Object.keys(useTable('expenses')).length > 0;
   return (
-    <SearchField
+    <LookupField
       {...field}
       {...t('settings.currency', { returnObjects: true })}
       hint={isInUse ? t('errors:currency_in_use') : undefined}

@@ -2,6 +2,7 @@ import { rosterOf } from '@turnout/core/model/membership';
 import { membershipOfUser, type TeamState } from '@turnout/core/model/teamState';
 import { Row } from '@ui/shared/components/Row';
 import { useSession } from '@ui/shared/hooks/useSession';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { Crest } from '@ui/shared/team/Crest';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,7 @@ export function TeamRow({ state, onPress }: { state: TeamState; onPress(): void 
     <Row
       leading={<Crest side={state.team} size={52} />}
       title={state.team.name}
-      detail={facts.join(' · ')}
+      detail={joinFacts(facts)}
       onPress={onPress}
     />
   );

@@ -2,7 +2,7 @@ import { useLocale } from '@ui/shared/i18n/useFormats';
 import { rawTimeZones } from '@vvo/tzdb';
 import { useTranslation } from 'react-i18next';
 
-import { SearchField } from './SearchField';
+import { LookupField } from './LookupField';
 
 const ZONES = rawTimeZones.map(zone => ({
   value: zone.name,
@@ -18,7 +18,7 @@ export function TimeZoneField(field: TimeZoneFieldProps) {
   const { t } = useTranslation('teams');
   const { timeZone: ofPhone } = useLocale();
   return (
-    <SearchField
+    <LookupField
       {...field}
       {...t('settings.timeZone', { returnObjects: true })}
       valueLabel={field.value.replaceAll('_', ' ')}

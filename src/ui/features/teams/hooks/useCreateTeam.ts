@@ -1,8 +1,7 @@
 import { teamFields, type Team } from '@turnout/core/model/team';
 import { changedFields } from '@ui/shared/forms/changedFields';
-import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { useEditorForm } from '@ui/shared/forms/useEditorForm';
 import { usePictureUpload } from '@ui/shared/forms/usePictureUpload';
-import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
 import { useDevice } from '@ui/shared/hooks/useRuntime';
 import { useSession } from '@ui/shared/hooks/useSession';
 import { useLocale } from '@ui/shared/i18n/useFormats';
@@ -19,7 +18,7 @@ export function useCreateTeam() {
   // One id for every try, so that a lost reply cannot make a second team.
   const [id] = useState(useDevice().newId);
 
-  const form = useSchemaForm(
+  const form = useEditorForm(
     newTeamForm,
     { name: '', sport: 'soccer', crestUrl: null, timeZone },
     async values => {
@@ -29,7 +28,6 @@ export function useCreateTeam() {
       await enterTeam(id);
     },
   );
-  useDiscardGuard(form.formState.isDirty);
   const crest = usePictureUpload(url => form.setValue('crestUrl', url, { shouldDirty: true }));
 
   return { form, crest };

@@ -3,7 +3,7 @@ import type { TeamState } from '@turnout/core/model/teamState';
 import { useDeviceState } from '@ui/shared/hooks/useRuntime';
 import { useUserState } from '@ui/shared/hooks/useSession';
 
-type TeamList = { state: 'loading' | 'offline' | 'empty' } | { state: 'ready'; teams: TeamState[] };
+type TeamList = { kind: 'loading' | 'offline' | 'empty' } | { kind: 'ready'; teams: TeamState[] };
 
 const byName = (a: TeamState, b: TeamState) => a.team.name.localeCompare(b.team.name);
 
@@ -11,7 +11,7 @@ export function useTeamList(): TeamList {
   const teams = useUserState(selectTeamStates);
   const hasListed = useUserState(state => state.memory.hasListedTeams);
   const isOffline = useDeviceState(state => state.isOffline);
-  if (teams.length > 0) return { state: 'ready', teams: [...teams].sort(byName) };
-  if (hasListed) return { state: 'empty' };
-  return { state: isOffline ? 'offline' : 'loading' };
+  if (teams.length > 0) return { kind: 'ready', teams: [...teams].sort(byName) };
+  if (hasListed) return { kind: 'empty' };
+  return { kind: isOffline ? 'offline' : 'loading' };
 }

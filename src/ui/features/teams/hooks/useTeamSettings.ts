@@ -2,12 +2,10 @@ import { SPORT_TRAITS, type Sport } from '@turnout/core/model/sports';
 import { teamFields } from '@turnout/core/model/team';
 import { changedFields } from '@ui/shared/forms/changedFields';
 import { typedNumber } from '@ui/shared/forms/typedNumber';
-import { useDiscardGuard } from '@ui/shared/forms/useDiscardGuard';
+import { useEditorForm } from '@ui/shared/forms/useEditorForm';
 import { usePictureUpload } from '@ui/shared/forms/usePictureUpload';
-import { useSchemaForm } from '@ui/shared/forms/useSchemaForm';
 import { useSession } from '@ui/shared/hooks/useSession';
 import { useTeam } from '@ui/shared/hooks/useTeam';
-import { useNavigator } from '@ui/shared/navigation/routes';
 import { useState } from 'react';
 
 const settingsForm = teamFields.extend({
@@ -16,22 +14,19 @@ const settingsForm = teamFields.extend({
 
 export function useTeamSettings() {
   const { queue, sendNow } = useSession();
-  const { goBack } = useNavigator();
   // As it was when the form opened, so that another manager's edit since then is not undone.
   const [team] = useState(useTeam());
 
-  const form = useSchemaForm(
+  const form = useEditorForm(
     settingsForm,
     { ...team, maxPlayers: String(team.maxPlayers ?? '') },
-    async values => {
+    async (values, close) => {
       const body = changedFields(team, values);
       const send = body?.crestUrl ? sendNow : queue;
       if (body) await send(team.id, { kind: 'editTeam', id: team.id, body });
-      markSaved();
-      goBack();
+      close();
     },
   );
-  const markSaved = useDiscardGuard(form.formState.isDirty);
   const crest = usePictureUpload(url => form.setValue('crestUrl', url, { shouldDirty: true }));
 
   /** A minimum that is just the sport's usual one follows the sport. */

@@ -15,12 +15,7 @@ export function CreateTeamScreen() {
   return (
     <Screen
       title={t('create.title')}
-      footer={
-        <SubmitButton
-          label={t('create.action')}
-          form={{ ...form, isSaving: form.isSaving || crest.isRunning }}
-        />
-      }
+      footer={<SubmitButton label={t('create.action')} form={form} isWaiting={crest.isRunning} />}
     >
       <CrestField team={{ ...form.watch(), color: DEFAULT_TEAM_COLOR }} upload={crest} />
       <BoundText
@@ -30,7 +25,7 @@ export function CreateTeamScreen() {
         autoFocus
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <Bound control={form.control} name="sport">
         {field => <SportField {...field} />}

@@ -4,9 +4,7 @@ import { Bound } from '@ui/shared/forms/Bound';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
 import { TextField } from '@ui/shared/forms/TextField';
 import type { ScreenProps } from '@ui/shared/navigation/routes';
-import { SPACE, TYPE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useJoinTeam } from '../hooks/useJoinTeam';
 
@@ -30,9 +28,9 @@ export function JoinTeamScreen({ route }: ScreenProps<'JoinTeam'>) {
               autoCapitalize="characters"
               autoComplete="off"
               autoCorrect={false}
-              returnKeyType="go"
+              enterKeyHint="go"
               onSubmitEditing={form.submit}
-              style={styles.code}
+              isCode
             />
           )}
         </Bound>
@@ -40,7 +38,3 @@ export function JoinTeamScreen({ route }: ScreenProps<'JoinTeam'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { ...TYPE.figure, letterSpacing: SPACE.sm, textAlign: 'center' },
-});

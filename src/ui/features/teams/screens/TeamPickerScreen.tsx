@@ -1,4 +1,3 @@
-import { selectOpenTeam } from '@data/store/selectors';
 import { Button } from '@ui/shared/components/Button';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { RoundButton } from '@ui/shared/components/RoundButton';
@@ -7,7 +6,8 @@ import { Screen } from '@ui/shared/components/Screen';
 import { Skeleton } from '@ui/shared/components/Skeleton';
 import { Stack } from '@ui/shared/components/Stack';
 import { useAction } from '@ui/shared/hooks/useAction';
-import { useSession, useUserState } from '@ui/shared/hooks/useSession';
+import { useSession } from '@ui/shared/hooks/useSession';
+import { useOpenTeamId } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function TeamPickerScreen() {
   const { t } = useTranslation(['teams', 'common']);
   const { navigate } = useNavigator();
   const list = useTeamList();
-  const isOverTeam = useUserState(state => Boolean(selectOpenTeam(state)));
+  const isOverTeam = useOpenTeamId() !== undefined;
   const enter = useAction(useEnterTeam());
   const retry = useAction(useSession().syncAccount);
 
@@ -38,7 +38,7 @@ export function TeamPickerScreen() {
   return (
     <Screen
       kind={isOverTeam ? 'pushed' : 'first'}
-      title={t(list.state === 'empty' ? 'picker.welcome' : 'picker.title')}
+      title={t(list.kind === 'empty' ? 'picker.welcome' : 'picker.title')}
       actions={
         <RoundButton
           icon="cog-outline"
@@ -47,13 +47,13 @@ export function TeamPickerScreen() {
         />
       }
     >
-      {list.state === 'loading' && <Skeleton rows={2} />}
-      {list.state === 'offline' && (
+      {list.kind === 'loading' && <Skeleton rows={2} />}
+      {list.kind === 'offline' && (
         <EmptyState icon="cloud-off-outline" {...t('picker.offline', { returnObjects: true })}>
           <Button label={t('common:tryAgain')} isBusy={retry.isRunning} onPress={retry.run} />
         </EmptyState>
       )}
-      {list.state === 'empty' && (
+      {list.kind === 'empty' && (
         <>
           <EmptyState icon="shield-plus-outline" {...t('picker.running', { returnObjects: true })}>
             <Button {...create} />
@@ -66,7 +66,7 @@ export function TeamPickerScreen() {
           </EmptyState>
         </>
       )}
-      {list.state === 'ready' && (
+      {list.kind === 'ready' && (
         <>
           <RowGroup>
             {list.teams.map(state => (

@@ -1,10 +1,8 @@
 import { LIMITS } from '@turnout/core/model/limits';
-import { Row } from '@ui/shared/components/Row';
-import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Screen } from '@ui/shared/components/Screen';
 import { Section } from '@ui/shared/components/Section';
 import { Bound, BoundText } from '@ui/shared/forms/Bound';
-import { Stepper } from '@ui/shared/forms/Stepper';
+import { StepperField } from '@ui/shared/forms/StepperField';
 import { SubmitButton } from '@ui/shared/forms/SubmitButton';
 import { useTranslation } from 'react-i18next';
 
@@ -23,12 +21,7 @@ export function TeamSettingsScreen() {
   return (
     <Screen
       title={t('settings.title')}
-      footer={
-        <SubmitButton
-          label={t('common:save')}
-          form={{ ...form, isSaving: form.isSaving || crest.isRunning }}
-        />
-      }
+      footer={<SubmitButton label={t('common:save')} form={form} isWaiting={crest.isRunning} />}
     >
       <CrestField team={form.watch()} upload={crest} />
       <BoundText control={control} name="name" label={t('name')} autoCapitalize="words" />
@@ -41,21 +34,13 @@ export function TeamSettingsScreen() {
 
       <Section title={t('settings.matches')} />
       <Bound control={control} name="minPlayers">
-        {({ error, ...field }) => (
-          <RowGroup>
-            <Row
-              title={t('settings.minPlayers')}
-              detail={error}
-              trailing={
-                <Stepper
-                  label={t('settings.minPlayers')}
-                  min={1}
-                  max={LIMITS.memberships}
-                  {...field}
-                />
-              }
-            />
-          </RowGroup>
+        {field => (
+          <StepperField
+            label={t('settings.minPlayers')}
+            min={1}
+            max={LIMITS.memberships}
+            {...field}
+          />
         )}
       </Bound>
       <BoundText

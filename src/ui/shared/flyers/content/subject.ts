@@ -8,7 +8,7 @@ import { finishedMatches, yearOfInstant } from '@turnout/core/stats/record';
 import { MOST_STARS, type FlyerContent } from './content';
 
 export type Person = Pick<Membership, 'id' | 'playerName' | 'shirtNumber' | 'photoUrl'>;
-export type Candidate = Person & Pick<PlayerFigures, 'goals' | 'assists' | 'going'>;
+export type Candidate = Person & Pick<PlayerFigures, 'goals' | 'assists' | 'played'>;
 
 export type FlyerMatch = Pick<
   Match,
@@ -54,7 +54,7 @@ export function subjectOf(
   const figures = playerFigures(state, matches);
   const inOrderOfForm = (members: Membership[]) =>
     members
-      .map(member => ({ goals: 0, assists: 0, going: 0, ...figures.get(member.id), ...member }))
+      .map(member => ({ goals: 0, assists: 0, played: 0, ...figures.get(member.id), ...member }))
       .sort((a, b) => b.goals + b.assists - (a.goals + a.assists));
   const playing = inOrderOfForm(confirmed);
   const others = inOrderOfForm(rosterOf(memberships).filter(member => !confirmed.includes(member)));

@@ -26,7 +26,7 @@ function starOf(candidate: Candidate, sport: Sport, t: Translate): Star {
   const counts = [
     [SPORT_TRAITS[sport].playerUnit, candidate.goals],
     ['assists', candidate.assists],
-    ['matches', candidate.going],
+    ['matches', candidate.played],
   ] as const;
   const figures = counts
     .filter(([, count]) => count > 0)

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
+import { joinFacts } from '../../i18n/joinFacts';
 import { WIDTH } from '../canvas';
 import type { Star } from '../content/content';
 import { WHITE } from '../palette';
@@ -110,7 +111,7 @@ export function StarForm(props: LayoutProps) {
               align="left"
             />
             <FitText
-              text={[team.name, content.figuresCaption].filter(Boolean).join(' · ')}
+              text={joinFacts([team.name, content.figuresCaption])}
               height={26}
               voice="label"
               color={palette.bright}

@@ -15,14 +15,14 @@ import { View } from 'react-native';
 
 const SHOWN_AT_FIRST = 5;
 
-type LeaderTableProps = {
+type LeaderboardProps = {
   title: string;
   leaders: Leader[];
   figureOf(leader: Leader): string | number;
   detailOf(leader: Leader): string;
 };
 
-export function LeaderTable({ title, leaders, figureOf, detailOf }: LeaderTableProps) {
+export function Leaderboard({ title, leaders, figureOf, detailOf }: LeaderboardProps) {
   const { t } = useTranslation('stats');
   const { navigate } = useNavigator();
   const styles = useStyles();

@@ -1,11 +1,10 @@
+import { Icon } from '@ui/shared/components/Icon';
+import { Text } from '@ui/shared/components/Text';
+import { Touchable } from '@ui/shared/components/Touchable';
+import { useDialogs } from '@ui/shared/overlays/Dialogs';
+import { themedStyles } from '@ui/shared/theme/theme';
+import { RADIUS, SPACE, TOUCH_SIZE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
-
-import { useDialogs } from '../overlays/Dialogs';
-import { themedStyles } from '../theme/theme';
-import { RADIUS, SPACE, TOUCH_SIZE } from '../theme/tokens';
-import { Icon } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 type YearPickerProps = { years: number[]; value: number; onChange(year: number): void };
 

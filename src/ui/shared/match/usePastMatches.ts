@@ -1,8 +1,8 @@
 import { byKickOff, endOf, isFinished, type Match } from '@turnout/core/model/match';
 import { useMemo } from 'react';
 
-import { useNow } from './useNow';
-import { useTable } from './useTeam';
+import { useNow } from '../hooks/useNow';
+import { useTable } from '../hooks/useTeam';
 
 /** The open team's matches that have a result or whose time is over, newest first. */
 export function usePastMatches(): Match[] {

@@ -3,16 +3,15 @@ import type { TeamState } from '@turnout/core/model/teamState';
 import { comingMatches } from '@turnout/core/schedule/phase';
 import { finishedMatches } from '@turnout/core/stats/record';
 import { DAY, shift } from '@turnout/core/time/instants';
+import type { FlyerSize } from '@ui/shared/flyers/canvas';
+import { subjectOf, type FlyerMatch, type Subject } from '@ui/shared/flyers/content/subject';
+import { useFlyerContent } from '@ui/shared/flyers/content/useFlyerContent';
+import { Flyer } from '@ui/shared/flyers/Flyer';
+import type { FlyerTemplate, FlyerType } from '@ui/shared/flyers/template';
+import { useNow } from '@ui/shared/hooks/useNow';
+import { useWholeTeam } from '@ui/shared/hooks/useTeam';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { useNow } from '../hooks/useNow';
-import { useTeamState } from '../hooks/useTeam';
-import type { FlyerSize } from './canvas';
-import { subjectOf, type FlyerMatch, type Subject } from './content/subject';
-import { useFlyerContent } from './content/useFlyerContent';
-import { Flyer } from './Flyer';
-import type { FlyerTemplate, FlyerType } from './template';
 
 function imaginedMatch(opponent: string, now: string): FlyerMatch {
   return {
@@ -42,7 +41,7 @@ type TemplatePreviewProps = { template: FlyerTemplate; width: number; size?: Fly
 /** A template with the open team's next match or last result, or with an imagined one if it has none. */
 export function TemplatePreview({ template, width, size = 'post' }: TemplatePreviewProps) {
   const { t } = useTranslation('flyers');
-  const state = useTeamState(whole => whole);
+  const state = useWholeTeam();
   const [openedAt] = useState(useNow());
   const subject = useMemo(
     () => showcaseOf(state, template.type, openedAt, t('art.anyOpponent')),

@@ -5,18 +5,17 @@ import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
-import { Touchable } from '@ui/shared/components/Touchable';
 import { Field, type FieldProps } from '@ui/shared/forms/Field';
-import { TextField } from '@ui/shared/forms/TextField';
+import { FieldButton } from '@ui/shared/forms/FieldButton';
+import { SearchField } from '@ui/shared/forms/SearchField';
 import { Sheet } from '@ui/shared/overlays/Sheet';
-import { SPACE } from '@ui/shared/theme/tokens';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 const MOST_SHOWN = 8;
 
-export type Findable = Option<string> & { detail: string; keywords: string };
+type Findable = Option<string> & { detail: string; keywords: string };
 
 type Search = {
   searchLabel: string;
@@ -46,13 +45,7 @@ function SearchResults({ searchLabel, options, suggestions, value, onChange }: S
   const found = typed.trim() ? find(options, plainName(typed)) : suggestions;
   return (
     <Stack gap="md" style={styles.results}>
-      <TextField
-        label={searchLabel}
-        value={typed}
-        onChange={setTyped}
-        inputMode="search"
-        autoCorrect={false}
-      />
+      <SearchField label={searchLabel} value={typed} onChange={setTyped} />
       {found.length > 0 && (
         <RowGroup>
           {found.slice(0, MOST_SHOWN).map(option => (
@@ -72,17 +65,17 @@ function SearchResults({ searchLabel, options, suggestions, value, onChange }: S
   );
 }
 
-type SearchFieldProps = FieldProps & Search & { valueLabel: string; disabled?: boolean };
+type LookupFieldProps = FieldProps & Search & { valueLabel: string; disabled?: boolean };
 
 /** Chooses from a list that is too long to scroll through. */
-export function SearchField({
+export function LookupField({
   label,
   hint,
   error,
   valueLabel,
   disabled,
   ...search
-}: SearchFieldProps) {
+}: LookupFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
 
   function choose(value: string) {
@@ -92,17 +85,13 @@ export function SearchField({
 
   return (
     <Field label={label} hint={hint} error={error}>
-      <Touchable
+      <FieldButton
         aria-label={`${label}: ${valueLabel}`}
         disabled={disabled}
         onPress={() => setIsOpen(true)}
-        style={styles.opener}
-      >
-        <Text variant="input" style={styles.value}>
-          {valueLabel}
-        </Text>
-        <Icon name={disabled ? 'lock-outline' : 'magnify'} tone="secondary" />
-      </Touchable>
+        text={valueLabel}
+        icon={disabled ? 'lock-outline' : 'magnify'}
+      />
       <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <SearchResults {...search} onChange={choose} />
       </Sheet>
@@ -111,8 +100,6 @@ export function SearchField({
 }
 
 const styles = StyleSheet.create({
-  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
-  value: { flex: 1 },
   // Keeps the search box from jumping as the results come and go.
   results: { minHeight: 340 },
 });

@@ -1,0 +1,2 @@
+export const scoreText = (score: { teamScore: number; opponentScore: number }) =>
+  `${score.teamScore}–${score.opponentScore}`;
