@@ -1,10 +1,8 @@
-import { button, expect, field, setSwitches, test, text } from '../support/journey';
+import { button, field, group, nextMatch, setSwitches, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 
 const PENDING = 'Offline – changes pending';
 
-const openNextMatch = page => button(page, /^NEXT MATCH/).click();
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const expectChosen = (page, name, isChosen = true) =>
   expect(button(page, name)).toHaveAttribute('aria-pressed', String(isChosen));
 
@@ -20,7 +18,7 @@ test("acceptance 3: a player's Going shows on the manager's phone within 5 secon
   const { team, schedule, ...people } = await setUpTeam(server.backend);
   await schedule();
   const manager = await openPhone(people.manager, { team });
-  await openNextMatch(manager);
+  await nextMatch(manager).click();
   await expect(text(manager, 'No answer 2')).toBeVisible();
 
   const player = await openPhone(people.player, { team });
@@ -93,7 +91,7 @@ test('beyond the cap players wait, and move up on a drop-out or by the manager',
   const player = await openPhone(people.player, { team });
   const manager = await openPhone(people.manager, { team });
 
-  await openNextMatch(manager);
+  await nextMatch(manager).click();
   for (const name of ['More', 'Edit', 'Limit the number of players'])
     await button(manager, name).click();
   await field(manager, 'Player limit').fill('2');

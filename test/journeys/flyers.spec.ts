@@ -1,11 +1,10 @@
 import sharp from 'sharp';
 
-import { button, expect, setSwitches, test, text } from '../support/journey';
+import { button, radio, setSwitches, shareSheet, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { uploadPicture } from '../support/pictures';
 import { setPremium } from '../support/setPremium';
 
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 const preview = page => page.getByRole('img', { name: /flyer for the match/ });
 
 async function openPng(image) {
@@ -106,7 +105,7 @@ test('offline and after a restart, two taps share the last template with its pic
   await page.evaluate(() => document.fonts.ready);
   await page.context().setOffline(true);
   await button(page, 'Share').click();
-  const shared = await openPng(page.getByRole('dialog', { name: 'Share sheet' }).getByRole('img'));
+  const shared = await openPng(shareSheet(page).getByRole('img'));
   expect([shared.width, shared.height]).toEqual([1080, 1920]);
   expect(changedPixels(online, shared)).toBe(0);
 });

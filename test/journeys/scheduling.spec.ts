@@ -3,11 +3,12 @@ import { addDaysToDate, dateOf, wallTimeOf } from '@turnout/core/time/zone';
 
 import {
   button,
-  expect,
   field,
+  nextMatch,
   openTab,
   setSwitches,
   takeSharedText,
+  tap,
   test,
   text,
 } from '../support/journey';
@@ -15,17 +16,12 @@ import { inDays, setUpTeam } from '../support/people';
 
 const LONDON = 'Europe/London';
 const dayIn = days => dateOf(inDays(days), LONDON);
-const nextMatch = page => button(page, /^NEXT MATCH/);
 
 async function storedMatches({ manager, path }) {
   const { items } = await manager.call('GET', `${path}/matches`);
   return items
     .map(match => ({ ...match, ...wallTimeOf(match.startsAt, LONDON) }))
     .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
-}
-
-async function tap(page, ...names) {
-  for (const name of names) await button(page, name).click();
 }
 
 test('acceptance 2: weekly ×4 makes four matches a week apart, and Home counts down to the first', async ({

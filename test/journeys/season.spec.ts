@@ -1,7 +1,7 @@
 import {
   button,
-  expect,
   field,
+  group,
   openTab,
   setSwitches,
   takeSharedText,
@@ -10,8 +10,6 @@ import {
 } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { confirmFor, play, scored } from '../support/results';
-
-const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
 test('acceptance 4: a 2–1 with 3 goals is blocked with a message', async ({
   server,
@@ -136,7 +134,7 @@ test("acceptance 6: a year's stats count that year's matches and goals", async (
   await expect(scorers).toHaveText([/Ana Lima1 match5$/]);
   await selectYear('2026');
   for (const name of ['Wins: 1', 'Draws: 1', 'Losses: 1', 'Goals: 5 for, 4 against'])
-    await expect(figure(page, name)).toBeVisible();
+    await expect(group(page, name)).toBeVisible();
   await expect(scorers).toHaveText([/Dev Rao2 matches4$/, /Ana Lima1 match1$/]);
   await expect(page.getByRole('img', { name: 'Feb: 5 for, 3 against' })).toBeVisible();
 
@@ -151,7 +149,7 @@ test("acceptance 6: a year's stats count that year's matches and goals", async (
 
   await test.step('a player has their figures of all time', async () => {
     await scorers.last().click();
-    await expect(figure(page, 'Goals: 6')).toBeVisible();
+    await expect(group(page, 'Goals: 6')).toBeVisible();
     await expect(text(page, '1 goal · 2 assists')).toBeVisible();
     await button(page, 'Back').click();
   });
@@ -165,7 +163,7 @@ test("acceptance 6: a year's stats count that year's matches and goals", async (
     await page.getByRole('checkbox', { name: '2025' }).click();
     await expect(rows).toHaveText([/5–0/]);
     await rows.click();
-    await expect(figure(page, 'Goals: 7 for, 2 against')).toBeVisible();
+    await expect(group(page, 'Goals: 7 for, 2 against')).toBeVisible();
   });
 });
 
@@ -214,7 +212,7 @@ test('a pitch fee is split among those going, chased, paid, corrected and delete
   await button(page, 'Save').click();
   await expect(text(playerPage, 'You owe £1.80')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(figure(page, 'Total in 2025: £90.00')).toBeVisible();
+  await expect(group(page, 'Total in 2025: £90.00')).toBeVisible();
 
   await text(page, 'Pitch hire').click();
   await button(page, 'Delete expense').click();

@@ -1,18 +1,19 @@
 import {
   button,
-  expect,
   field,
   openTab,
+  pickFile,
   setSwitches,
   takeSharedText,
+  tap,
   test,
   text,
 } from '../support/journey';
 import { inDays, setUpTeam, signUp } from '../support/people';
-import { halfRed, pickPicture } from '../support/pictures';
+import { halfRed } from '../support/pictures';
 
-const confirm = (page, action) =>
-  page.getByRole('dialog').getByRole('button', { name: action, exact: true }).click();
+const asPng = buffer => ({ name: 'picture.png', mimeType: 'image/png', buffer });
+const confirm = (page, action) => tap(page.getByRole('dialog'), action);
 
 async function openRoster(openPhone, person, team) {
   const page = await openPhone(person, { team });
@@ -142,9 +143,9 @@ test('a manager sets up a team with a crest and a player with a photo, then chan
   const page = await openPhone(ana);
   await button(page, 'Create team').click();
   await field(page, 'Team name').fill('Eastside');
-  await pickPicture(button(page, 'Add crest'), Buffer.from('no picture'));
+  await pickFile(button(page, 'Add crest'), asPng(Buffer.from('no picture')));
   await expect(text(page, 'Choose a JPEG, PNG or WebP picture.')).toBeVisible();
-  await pickPicture(button(page, 'Add crest'), picture);
+  await pickFile(button(page, 'Add crest'), asPng(picture));
   await expect(button(page, 'Change crest')).toBeVisible();
   await button(page, 'Create team').click();
 
@@ -153,7 +154,7 @@ test('a manager sets up a team with a crest and a player with a photo, then chan
   await field(page, 'Name').fill('Ben Okoro');
   await field(page, 'Shirt number').fill('4');
   await page.getByRole('checkbox', { name: 'Defender' }).click();
-  await pickPicture(button(page, 'Add photo'), picture);
+  await pickFile(button(page, 'Add photo'), asPng(picture));
   await expect(button(page, 'Change photo')).toBeVisible();
   await button(page, 'Save').click();
   await expect(button(page, /Ben Okoro.*4 · Defender/).locator('img')).toHaveJSProperty(
@@ -163,7 +164,7 @@ test('a manager sets up a team with a crest and a player with a photo, then chan
 
   await setSwitches(page, { network: 'offline' });
   await button(page, 'Team settings').click();
-  await pickPicture(button(page, 'Change crest'), picture);
+  await pickFile(button(page, 'Change crest'), asPng(picture));
   await expect(text(page, 'This needs a connection.')).toBeVisible();
   await field(page, 'Sport').selectOption('Basketball');
   await page.getByRole('radio', { name: 'Orange' }).click();

@@ -1,8 +1,6 @@
-import { button, expect, field, openTab, test, text } from '../support/journey';
+import { button, field, nextMatch, openTab, test, text } from '../support/journey';
 import { inDays, setUpTeam, signUp } from '../support/people';
 import { demoPerson, shoot } from '../support/screenshots';
-
-const nextMatch = page => button(page, /^NEXT MATCH/);
 
 test('a team in mid-season', async ({ server, openPhone }) => {
   const { person, team } = await demoPerson(server);

@@ -1,4 +1,4 @@
-import { button, openTab } from './journey';
+import { button, openTab, pickFile } from './journey';
 
 export async function openImport(page) {
   await openTab(page, 'Calendar');
@@ -6,11 +6,7 @@ export async function openImport(page) {
 }
 
 export async function chooseFile(page, rows) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose a file').click(),
-  ]);
-  await chooser.setFiles({
+  await pickFile(button(page, 'Choose a file'), {
     name: 'fixtures.csv',
     mimeType: 'text/csv',
     buffer: Buffer.from(rows.join('\r\n')),

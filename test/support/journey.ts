@@ -1,4 +1,4 @@
-import { test as base, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { expect, test as base, type BrowserContextOptions, type Page } from '@playwright/test';
 import getPort from 'get-port';
 import { preview } from 'vite';
 
@@ -26,6 +26,10 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 export const field = (page: Page, label: string) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+export const group = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
+export const nextMatch = (page: Page) => button(page, /^NEXT MATCH/);
+export const shareSheet = (page: Page) => page.getByRole('dialog', { name: 'Share sheet' });
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
 
@@ -33,12 +37,31 @@ export const openTab = (page: Page, name: string) =>
 export const text = (page: Page, wanted: string | RegExp) =>
   page.getByText(wanted).and(page.locator(':visible:not([aria-hidden=true] *)'));
 
+export async function tap(page: Page, ...names: (string | RegExp)[]) {
+  for (const name of names) await button(page, name).click();
+}
+
+/** Taps a button that opens a picker, and picks the given file. */
+export async function pickFile(opener, file) {
+  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
+  await chooser.setFiles(file);
+}
+
 /** Reads the text in the share sheet, and closes it. */
 export async function takeSharedText(page: Page) {
-  const sheet = page.getByRole('dialog', { name: 'Share sheet' });
-  const shared = await sheet.locator('pre').textContent();
-  await sheet.getByRole('button', { name: 'Done' }).click();
+  const shared = await shareSheet(page).locator('pre').textContent();
+  await tap(shareSheet(page), 'Done');
   return shared;
+}
+
+/** Reads the file in the share sheet, and closes it. */
+export async function takeSharedFile(page: Page) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    shareSheet(page).getByRole('link').click(),
+  ]);
+  await tap(shareSheet(page), 'Done');
+  return { name: download.suggestedFilename(), path: await download.path() };
 }
 
 export const test = base.extend({

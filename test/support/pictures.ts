@@ -22,9 +22,3 @@ export const sendPicture = (person, bytes) =>
 export async function uploadPicture(person) {
   return (await sendPicture(person, await plain(8, 8, 'red').toBuffer())).body.url;
 }
-
-/** Taps a button that opens the picture picker, and picks these bytes. */
-export async function pickPicture(opener, buffer) {
-  const [chooser] = await Promise.all([opener.page().waitForEvent('filechooser'), opener.click()]);
-  await chooser.setFiles({ name: 'picture.png', mimeType: 'image/png', buffer });
-}

@@ -10,14 +10,3 @@ export async function openPremium(page) {
   await openReports(page);
   await button(page, 'See Premium').click();
 }
-
-/** Reads the file in the share sheet, and closes it. */
-export async function takeSharedFile(page) {
-  const sheet = page.getByRole('dialog', { name: 'Share sheet' });
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    sheet.getByRole('link').click(),
-  ]);
-  await sheet.getByRole('button', { name: 'Done' }).click();
-  return { name: download.suggestedFilename(), path: await download.path() };
-}

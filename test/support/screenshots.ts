@@ -3,14 +3,13 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { apiUser } from '../../dev/apiUser';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { seedDemo } from '../../dev/demo/seedDemo';
-import { expect } from './journey';
 
 const LOOKS = [
   { colorScheme: 'dark', width: 320, height: 640 },
   { colorScheme: 'light', width: 430, height: 900 },
 ] as const;
 
-export async function expectAccessible(page) {
+async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude('#phone').analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect

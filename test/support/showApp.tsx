@@ -7,7 +7,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { withFaults, type Faults } from '../../dev/fake/withFaults';
 import { createMemoryDevice } from './memoryDevice';
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+export const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const DateTimeInput = ({ label, value, onChange }) => (
   <TextInput aria-label={label} value={value} onChangeText={onChange} />
@@ -29,6 +29,8 @@ export async function showApp(
     await earlier.currentSession().close();
   }
   const services = { backend: withFaults(backend, () => faults), device, ...standIns };
+  // The app runs on real timers and syncs by itself, so it also renders between a test's steps.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(
     <SafeAreaInsetsContext value={NO_INSETS}>
       <App services={services} />

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
-import { press, pressInSheet, type } from '../../../../../test/support/screenSteps';
+import { expectText, press, pressInSheet, type } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 /** Opens the editor on 30 split between Ana Lima and Dev Rao, who has paid. */
@@ -45,10 +45,10 @@ test('asks before taking a player who has paid out of the split', async () => {
   const { stored } = await editPitchHire();
   await press('Dev Rao');
   await press('Save');
-  expect(await screen.findByText(/out of the split: Dev Rao/)).toBeOnTheScreen();
+  await expectText(/out of the split: Dev Rao/);
   expect((await stored()).shares).toHaveLength(2);
   await pressInSheet('Save anyway');
-  expect(await screen.findByText('Owes £30.00')).toBeOnTheScreen();
+  await expectText('Owes £30.00');
 });
 
 test('says beside each field what is wrong with it', async () => {
@@ -57,6 +57,6 @@ test('says beside each field what is wrong with it', async () => {
   await type('Amount', '30.50');
   await press('Nobody');
   await press('Save');
-  expect(await screen.findByText('JPY has no cents. Enter a whole amount.')).toBeOnTheScreen();
+  await expectText('JPY has no cents. Enter a whole amount.');
   expect(screen.getByText('Choose who shares this expense')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
+import { expectText } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 test('shows a cancellation in another team until it is dismissed, and tells whoever moves up', async () => {
@@ -15,11 +16,11 @@ test('shows a cancellation in another team until it is dismissed, and tells whoe
   await sunday.manager.call('POST', `/matches/${(await sunday.schedule()).id}/cancel`);
   await showApp(backend, { person: player, team });
 
-  expect(await screen.findByText('Cancelled: Sunday FC v River Rovers')).toBeOnTheScreen();
+  await expectText('Cancelled: Sunday FC v River Rovers');
   expect(screen.getByRole('button', { name: 'Open Sunday FC' })).toBeOnTheScreen();
   fireEvent.press(screen.getAllByRole('button', { name: 'Dismiss' })[0]);
   void manager.call('PUT', attendance, { response: 'notGoing' });
 
-  expect(await screen.findByText('You’re in: Thursday FC v River Rovers')).toBeOnTheScreen();
+  await expectText('You’re in: Thursday FC v River Rovers');
   expect(screen.queryByText(/Cancelled/)).toBeNull();
 });

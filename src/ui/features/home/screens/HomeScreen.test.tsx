@@ -2,9 +2,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { inDays, setUpTeam } from '../../../../../test/support/people';
+import { expectText, press, tap } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
-
-const press = async name => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('of two quick taps, the second answer stands', async () => {
   const backend = createFakeBackend();
@@ -41,11 +40,11 @@ test("the switcher opens another team, and only a manager's Home leads to schedu
   await player.call('POST', '/teams', { name: 'Night Owls', sport, timeZone, currency });
   await showApp(backend, { person: player, team });
 
-  expect(await screen.findByText('No upcoming match')).toBeOnTheScreen();
+  await expectText('No upcoming match');
   expect(screen.queryByText('Schedule match')).toBeNull();
 
-  await press('Thursday FC, switch team');
-  fireEvent.press(await screen.findByText('Night Owls'));
-  expect(await screen.findByText('Schedule match')).toBeOnTheScreen();
+  await tap('Thursday FC, switch team');
+  await press('Night Owls');
+  await expectText('Schedule match');
   expect(screen.getByText('Invite your players')).toBeOnTheScreen();
 });

@@ -1,21 +1,17 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { inDays, setUpTeam } from '../../../../../test/support/people';
+import { expectText, tap, type } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 const PIN = 'Map link or coordinates';
 const MILL_LANE = ['Mill Lane, pitch 2', '51.55, -0.03'];
 
-const type = (label, value) => fireEvent.changeText(screen.getByLabelText(label), value);
 const expectVenue = expected =>
   waitFor(() =>
     expect(['Venue', PIN].map(label => screen.getByLabelText(label).props.value)).toEqual(expected),
   );
-
-async function press(...names) {
-  for (const name of names) fireEvent.press(await screen.findByRole(/button|radio|tab/, { name }));
-}
 
 async function openEditor() {
   const backend = createFakeBackend();
@@ -28,7 +24,7 @@ async function openEditor() {
     venueName: 'Park Dome',
   });
   await showApp(backend, { person: manager, team });
-  await press('Calendar', 'Schedule match');
+  await tap('Calendar', 'Schedule match');
   await screen.findByLabelText('Opponent');
 }
 
@@ -36,21 +32,21 @@ test('the pin follows the venue, and never stays behind for another ground', asy
   await openEditor();
   await expectVenue(MILL_LANE);
 
-  type('Opponent', 'old market');
-  await press('Away');
+  await type('Opponent', 'old market');
+  await tap('Away');
   await expectVenue(['Park Dome', '']);
 
-  await press(MILL_LANE[0]);
-  type('Venue', 'Mill Lane, pitch 3');
+  await tap(MILL_LANE[0]);
+  await type('Venue', 'Mill Lane, pitch 3');
   await expectVenue(['Mill Lane, pitch 3', MILL_LANE[1]]);
 
-  type('Venue', 'The Mill');
+  await type('Venue', 'The Mill');
   await expectVenue(['The Mill', '']);
-  await press(/^Keep the pin/);
+  await tap(/^Keep the pin/);
   await expectVenue(['The Mill', MILL_LANE[1]]);
 
-  type(PIN, '48.1, 11.5');
-  type('Venue', 'Harbour Hall');
+  await type(PIN, '48.1, 11.5');
+  await type('Venue', 'Harbour Hall');
   await expectVenue(['Harbour Hall', '48.1, 11.5']);
 });
 
@@ -63,11 +59,11 @@ test('each bad field says what is wrong, and keeps what was typed', async () => 
     ['Duration (minutes)', 'an hour', 'Enter a number'],
     [PIN, 'behind the station', /^Paste a map link/],
   ];
-  for (const [label, typed] of mistakes) type(label, typed);
-  await press('Save');
+  for (const [label, typed] of mistakes) await type(label, typed);
+  await tap('Save');
 
   for (const [label, typed, message] of mistakes) {
-    expect(await screen.findByText(message)).toBeOnTheScreen();
+    await expectText(message);
     expect(screen.getByLabelText(label)).toHaveDisplayValue(typed);
   }
 });

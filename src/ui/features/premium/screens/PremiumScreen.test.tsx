@@ -4,10 +4,8 @@ import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { createLocalBilling } from '../../../../../dev/standIns/localBilling';
 import { createMemoryDevice } from '../../../../../test/support/memoryDevice';
 import { setUpTeam } from '../../../../../test/support/people';
-import { press, pressInSheet } from '../../../../../test/support/screenSteps';
+import { expectText, press, pressInSheet } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
-
-const expectText = async wanted => expect(await screen.findByText(wanted)).toBeOnTheScreen();
 
 async function setUp() {
   const backend = createFakeBackend();

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { inDays, setUpTeam } from '../../../../../test/support/people';
 import { makePremium } from '../../../../../test/support/premium';
+import { expectText } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 async function openReports(role, descriptions = []) {
@@ -24,14 +25,14 @@ async function openReports(role, descriptions = []) {
 
 test('a player is told that managers export', async () => {
   await openReports('player');
-  expect(await screen.findByText('Managers export reports')).toBeOnTheScreen();
+  await expectText('Managers export reports');
   expect(screen.queryByRole('button', { name: 'Share CSV' })).toBeNull();
 });
 
 test('a long report has every row on one of its pages and in its CSV, also offline', async () => {
   const descriptions = Array.from({ length: 31 }, (_, at) => `WEEK ${at}`);
   const { device } = await openReports('manager', descriptions);
-  expect(await screen.findByText(/^Nothing to report/)).toBeOnTheScreen();
+  await expectText(/^Nothing to report/);
   fireEvent.press(screen.getByRole('radio', { name: 'Expenses' }));
   fireEvent(screen.getByLabelText('Preview: Expenses'), 'layout', {
     nativeEvent: { layout: { width: 300 } },

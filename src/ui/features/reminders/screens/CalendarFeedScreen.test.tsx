@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
+import { expectText, press } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 test('says that adding the feed needs a connection, and opens the calendar once there is one', async () => {
@@ -13,12 +14,12 @@ test('says that adding the feed needs a connection, and opens the calendar once 
     faults: { failure: 'unreachable' },
   });
   fireEvent.press(await screen.findByRole('tab', { name: 'Settings' }));
-  fireEvent.press(await screen.findByText('Calendar feed'));
-  fireEvent.press(await screen.findByText('Add to my calendar'));
-  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  await press('Calendar feed');
+  await press('Add to my calendar');
+  await expectText(/This needs a connection/);
 
   faults.failure = 'none';
   fireEvent.press(screen.getByText('Add to my calendar'));
-  expect(await screen.findByText('Your private address')).toBeOnTheScreen();
+  await expectText('Your private address');
   await waitFor(() => expect(device.opened).toEqual([expect.stringMatching(/^webcal:.*\.ics$/)]));
 });

@@ -3,7 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { inDays, setUpTeam } from '../../../../../test/support/people';
 import { confirmFor, play, scored } from '../../../../../test/support/results';
-import { press, pressInSheet, type } from '../../../../../test/support/screenSteps';
+import {
+  expectText,
+  press,
+  pressInSheet,
+  tap,
+  type,
+} from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 async function setUp(fields?) {
@@ -33,7 +39,7 @@ test('counts points in basketball, starting with those who were going, up to 30 
   await type('Score of River Rovers', '71');
   await type('Points of Dev Rao', '31');
   await press('Save result');
-  expect(await screen.findByText(/at most 30/)).toBeOnTheScreen();
+  await expectText(/at most 30/);
 
   await type('Points of Dev Rao', '30');
   await waitFor(() => expect(screen.queryByText(/at most 30/)).toBeNull());
@@ -56,8 +62,19 @@ test('a correction keeps the goals of a scorer who has since been removed', asyn
   await press('Last result');
   fireEvent.press(await screen.findByLabelText('More'));
   await pressInSheet(/^Correct result$/i);
-  expect(await screen.findByText('Former player · 1 assist')).toBeOnTheScreen();
+  await expectText('Former player · 1 assist');
   await type('Score of River Rovers', '2');
   await press('Save result');
   await club.expectStored({ teamScore: 2, opponentScore: 2, playerStats });
+});
+
+test('a match that is deleted meanwhile leads on to the calendar', async () => {
+  const { manager, schedule, show } = await setUp();
+  const match = await schedule({ startsAt: inDays(-1) });
+  await show();
+  await press('Record Result');
+  await manager.call('DELETE', `/matches/${match.id}`);
+
+  await tap('Open the calendar');
+  expect(await screen.findByRole('tab', { name: 'Calendar' })).toBeSelected();
 });

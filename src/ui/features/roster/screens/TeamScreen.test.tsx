@@ -1,11 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
-import { press, pressInSheet, type } from '../../../../../test/support/screenSteps';
+import {
+  expectText,
+  press,
+  pressInSheet,
+  tap,
+  type,
+} from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
-
-const pressIcon = async label => userEvent.press(await screen.findByLabelText(label));
 
 async function showOfflineRoster(role) {
   const backend = createFakeBackend();
@@ -22,16 +26,16 @@ test('a player edits their own details offline, and nobody else’s', async () =
   await screen.findByLabelText('Back');
   expect(screen.queryByLabelText('Edit')).toBeNull();
   expect(screen.queryByText('Manage')).toBeNull();
-  await pressIcon('Back');
+  await tap('Back');
 
   await press('Dev Rao');
-  await pressIcon('Edit');
+  await tap('Edit');
   await type('Shirt number', 'nine');
   await press('Save');
   await screen.findByText('Enter a number');
   await type('Shirt number', '0');
   await press('Save');
-  expect(await screen.findByText('0 · You')).toBeOnTheScreen();
+  await expectText('0 · You');
   expect(screen.getByText('Offline – changes pending')).toBeOnTheScreen();
 });
 
@@ -44,11 +48,35 @@ test('offline, a typed player can be added and removed, but removing an account 
   await press('Remove from team');
   await pressInSheet('Remove');
   await screen.findByText('Removed');
-  await pressIcon('Back');
+  await tap('Back');
 
   await press('Dev Rao');
   await press('Remove from team');
   await pressInSheet('Remove');
-  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  await expectText(/This needs a connection/);
   expect(screen.queryByText('Removed')).toBeNull();
+});
+
+test('a slow save that ends after its editor was left closes no other screen', async () => {
+  const fake = createFakeBackend();
+  const { team, manager } = await setUpTeam(fake);
+  let letSaveEnd;
+  const saveMayEnd = new Promise(resolve => (letSaveEnd = resolve));
+  async function send(request) {
+    if (request.body?.photoUrl) await saveMayEnd;
+    return fake.send(request);
+  }
+  const pickers = {
+    pickPicture: async () => ({ uri: 'file:///ana.png', name: 'ana.png', type: 'image/png' }),
+  };
+  await showApp({ ...fake, send }, { person: manager, team, device: { pickers } });
+  await tap('Team', /^Dev Rao/, 'Edit', 'Add photo');
+  await screen.findByText('Change photo');
+  await type('Shirt number', '77');
+  await tap('Save', 'Back');
+  await pressInSheet('Discard');
+
+  await act(async () => letSaveEnd());
+  await expectText('77');
+  await expectText('Manage');
 });

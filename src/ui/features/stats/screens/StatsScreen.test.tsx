@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
 import { play } from '../../../../../test/support/results';
+import { expectText, press } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 test("opens offline on the last year that was played, in the sport's words", async () => {
@@ -15,12 +16,12 @@ test("opens offline on the last year that was played, in the sport's words", asy
     faults: { failure: 'unreachable' },
   });
 
-  fireEvent.press(await screen.findByText('Stats'));
+  await press('Stats');
   expect(await screen.findByLabelText('Year: 2025')).toBeOnTheScreen();
   expect(screen.getByLabelText('Sets: 3 for, 1 against')).toBeOnTheScreen();
   expect(screen.getByText('Sets per month')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Expenses'));
-  expect(await screen.findByText(/^No expenses in/)).toBeOnTheScreen();
+  await expectText(/^No expenses in/);
   expect(screen.queryByText('Add expense')).toBeNull();
 });

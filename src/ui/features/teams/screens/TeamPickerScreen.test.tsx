@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam, signUp } from '../../../../../test/support/people';
-import { press, type } from '../../../../../test/support/screenSteps';
+import { expectText, press, type } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
 
 test('shows a skeleton, and no empty state, until the teams are known', async () => {
@@ -12,7 +12,7 @@ test('shows a skeleton, and no empty state, until the teams are known', async ()
     { person: await signUp(backend) },
   );
 
-  expect(await screen.findByText('Your teams')).toBeOnTheScreen();
+  await expectText('Your teams');
   expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
   expect(screen.queryByText('Running a team?')).toBeNull();
 });
@@ -26,7 +26,7 @@ test('says so when it is offline with nothing cached, and lists the teams once i
   faults.failure = 'none';
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
   await press('Soccer · 2 players · Player');
-  expect(await screen.findByText('No upcoming match')).toBeOnTheScreen();
+  await expectText('No upcoming match');
 });
 
 test('a create whose reply was lost makes one team, with what was last typed', async () => {
