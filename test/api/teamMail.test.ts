@@ -105,6 +105,34 @@ test('a moved match is announced and reminded of at its new time only, a cancell
   assert.deepEqual(subjectsTo(player), [...news, NUDGE]);
 });
 
+test('deleting a match that people count on is told as its cancellation, and only once', async () => {
+  const { manager, player, match, schedule } = await setUp();
+  const another = opponent => schedule({ opponent, startsAt: match.startsAt });
+  const [mistake, hasty, known] = [
+    await another('Mistake'),
+    await another('Hasty'),
+    await another('Known'),
+  ];
+  const remove = ({ id }) => manager.call('DELETE', `/matches/${id}`);
+  const cancel = ({ id }) => manager.call('POST', `/matches/${id}/cancel`);
+  for (const each of [match, known]) await answer(player, each, 'going');
+
+  for (const step of [
+    () => remove(mistake),
+    () => remove(match),
+    () => cancel(hasty).then(remove),
+    () => cancel(known),
+    () => remove(known),
+  ]) {
+    await step();
+    await aMinuteLater();
+  }
+  assert.deepEqual(
+    subjectsTo(player),
+    ['River Rovers', 'Hasty', 'Known'].map(opponent => `Cancelled: Thursday FC v ${opponent}`),
+  );
+});
+
 test('a series edit, a run of edits and a day full of new matches each make one mail', async () => {
   const seriesId = crypto.randomUUID();
   const { manager, player, match, schedule, ahead } = await setUp({ seriesId });

@@ -1,7 +1,8 @@
 -- What a member is to be told by mail. The mail itself is worded when it is sent.
 CREATE TABLE mail_notices (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
-  team_id uuid NOT NULL,
+  team_id uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
+  -- No foreign key, as the news of a match's deletion outlives it.
   match_id uuid NOT NULL,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   cause jsonb NOT NULL,
@@ -11,8 +12,7 @@ CREATE TABLE mail_notices (
   -- One process is sending it. If that process dies, the claim runs out.
   claimed_until timestamptz,
   sent boolean NOT NULL DEFAULT false,
-  UNIQUE (team_id, match_id, user_id, once_key),
-  FOREIGN KEY (team_id, match_id) REFERENCES matches ON DELETE CASCADE
+  UNIQUE (team_id, match_id, user_id, once_key)
 );
 CREATE INDEX ON mail_notices (user_id, team_id);
 CREATE INDEX ON mail_notices (due_at) WHERE NOT sent;

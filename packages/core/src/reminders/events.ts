@@ -11,7 +11,12 @@ export type Arrangement = Pick<Match, 'status' | 'startsAt' | 'venueName'>;
 
 /** Something that happened to a match to come. It can be stored: `newsOf` says if it still matters. */
 export type MatchEvent = { matchId: string } & (
-  | { kind: 'rearranged'; was: Arrangement }
+  | {
+      kind: 'rearranged';
+      was: Arrangement;
+      /** Stands in for the row of a deleted match, which is told of as cancelled. */
+      deleted?: Match;
+    }
   | { kind: 'movedUp' | 'droppedOut'; membershipId: string }
 );
 
@@ -22,13 +27,23 @@ export function playersMissing({ team, attendance }: TeamState, matchId: string)
   return Math.max(0, team.minPlayers - goingCount(attendance[matchId]));
 }
 
+const arrangementOf = ({ status, startsAt, venueName }: Match) => ({ status, startsAt, venueName });
+
 function rearrangement(before: Match, after: Match): MatchEvent[] {
-  const { status, startsAt, venueName } = before;
+  const was = arrangementOf(before);
   const isSame =
-    status === after.status && startsAt === after.startsAt && venueName === after.venueName;
-  return isSame
-    ? []
-    : [{ kind: 'rearranged', matchId: after.id, was: { status, startsAt, venueName } }];
+    was.status === after.status &&
+    was.startsAt === after.startsAt &&
+    was.venueName === after.venueName;
+  return isSame ? [] : [{ kind: 'rearranged', matchId: after.id, was }];
+}
+
+/** A match that nobody has answered was entered by mistake, and goes quietly. */
+function deletion(match: Match, answers: Answer[] = []): MatchEvent[] {
+  if (match.status === 'finished' || (match.status === 'scheduled' && answers.length === 0))
+    return [];
+  const deleted: Match = { ...match, status: 'cancelled', notes: '', mapUrl: null };
+  return [{ kind: 'rearranged', matchId: match.id, was: arrangementOf(match), deleted }];
 }
 
 function lineUpChanges(before: TeamState, after: TeamState, match: Match, now: string) {
@@ -56,13 +71,12 @@ function lineUpChanges(before: TeamState, after: TeamState, match: Match, now: s
 
 /** What happened between two states of a team. A new match is no event, so an import tells nobody. */
 export function eventsBetween(before: TeamState, after: TeamState, now: string): MatchEvent[] {
-  return Object.values(after.matches)
-    .filter(match => match.startsAt > now)
-    .flatMap(match => {
-      const earlier = before.matches[match.id];
-      if (!earlier) return [];
-      return [...rearrangement(earlier, match), ...lineUpChanges(before, after, match, now)];
-    });
+  return Object.values(before.matches).flatMap(earlier => {
+    const match = after.matches[earlier.id];
+    if ((match ?? earlier).startsAt <= now) return [];
+    if (!match) return deletion(earlier, before.attendance[earlier.id]);
+    return [...rearrangement(earlier, match), ...lineUpChanges(before, after, match, now)];
+  });
 }
 
 /** The cancellations and moves that the rows themselves show, for a phone with no earlier state. */

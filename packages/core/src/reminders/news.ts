@@ -25,9 +25,12 @@ function changeSince(was: Arrangement, match: Match): Change | undefined {
   return was.venueName === match.venueName ? undefined : { kind: 'newVenue', match, was };
 }
 
+const deletedBy = (event: MatchEvent) => (event.kind === 'rearranged' ? event.deleted : undefined);
+
 function lastingChange(event: MatchEvent, state: TeamState, now: string): Change | undefined {
-  const match = state.matches[event.matchId];
-  if (!match || match.status === 'finished' || match.startsAt <= now) return undefined;
+  const match = state.matches[event.matchId] ?? deletedBy(event);
+  if (match?.teamId !== state.team.id || match.status === 'finished' || match.startsAt <= now)
+    return undefined;
   if (event.kind === 'rearranged') return changeSince(event.was, match);
 
   const member = findMember(state, event.membershipId);
@@ -50,7 +53,13 @@ export const topicOf = ({ kind, matchId }: MatchEvent) => `${kind} ${matchId}`;
  * counts, as it holds what the reader last knew: a match moved and moved back is no news.
  */
 export function newsOf(events: MatchEvent[], state: TeamState, now: string): News[] {
-  const firsts = new Map([...events].reverse().map(event => [topicOf(event), event]));
+  const firsts = new Map<string, MatchEvent>();
+  for (const event of events) {
+    const [first, deleted] = [firsts.get(topicOf(event)), deletedBy(event)];
+    if (!first) firsts.set(topicOf(event), event);
+    else if (deleted && first.kind === 'rearranged')
+      firsts.set(topicOf(event), { ...first, deleted });
+  }
   return [...firsts.values()].flatMap(event => {
     const change = lastingChange(event, state, now);
     return change ? { ...change, event } : [];

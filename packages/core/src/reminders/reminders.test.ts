@@ -178,3 +178,16 @@ test('the group-chat list is numbered in the order of answering', () => {
     ].join('\n\n'),
   );
 });
+
+test('a deleted match stays news of its own team when the news is stored and read again', () => {
+  const own = club().schedule('Rovers', 30).answer('Rovers', 'going', 'Ben');
+  own.write('editMatch', 'Rovers', { venueName: 'Park Dome' }).write('deleteMatch', 'Rovers');
+  const stored = newsOf(own.events, own.state, NOW).map(({ event }) => event);
+
+  assert.deepEqual(
+    newsOf(stored, own.state, NOW).map(({ kind, match }) => [kind, match.opponent]),
+    [['cancelled', 'Rovers']],
+  );
+  assert.deepEqual(newsOf(stored, club({ name: 'Sunday FC' }).state, NOW), []);
+  assert.deepEqual(newsOf(stored, own.state, inHours(30)), []);
+});

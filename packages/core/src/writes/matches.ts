@@ -136,7 +136,7 @@ export const deleteMatch = defineRule({
   role: 'manager',
   body: noBody,
   reply: noReply,
-  needs: ({ id }) => ({ match: id, expensesOfMatch: id }),
+  needs: ({ id }) => ({ match: id, attendance: true, expensesOfMatch: id }),
   apply(state, { id }) {
     requireMatch(state, id);
     const tied = Object.values(state.expenses).filter(expense => expense.matchId === id);
