@@ -196,6 +196,37 @@ test('a typed player with 5 goals is merged: one row, 5 goals, one answer a matc
   assert.equal((await manager.call('PATCH', at(typed), { position: 'Forward' })).id, joined.id);
 });
 
+test('after kick-off, neither a no-show nor a merge turns someone who waited into one who played', async () => {
+  const { manager, player, list, merge, answer, schedule, addPlayer } = await setUp();
+  const match = await schedule({ maxPlayers: 3 });
+  const [typed, absent, reserve, ringer] = await Promise.all(
+    ['Dev', 'Ben', 'Caio', 'Emre'].map(name => addPlayer(name)),
+  );
+  for (const member of [player.membership, typed, absent, reserve])
+    await answer(match, member, 'going');
+  await manager.call('PATCH', `/matches/${match.id}`, { startsAt: inDays(-1), keepAnswers: true });
+
+  assert.equal((await answer(match, ringer, 'going')).waitlisted, false);
+  for (const member of [absent, ringer]) await answer(match, member, 'notGoing');
+  await merge(typed, player.membership);
+  const waiting = (await list(`/matches/${match.id}/attendance`)).filter(row => row.waitlisted);
+  assert.deepEqual(
+    waiting.map(row => row.membershipId),
+    [reserve.id],
+  );
+});
+
+test('a merge that is made twice succeeds twice, but nobody merges into themselves', async () => {
+  const { player, merge, addPlayer } = await setUp();
+  const typed = await addPlayer('Dev');
+  await assertRefused(merge(typed, typed), 422, 'player_twice');
+  const [first, second] = [
+    await merge(typed, player.membership),
+    await merge(typed, player.membership),
+  ];
+  assert.deepEqual([second.status, second.body], [200, first.body]);
+});
+
 test('an account merged into a typed name keeps its access and role', async () => {
   const { manager, path, merge, addPlayer } = await setUp();
   const typed = await addPlayer('Ana');

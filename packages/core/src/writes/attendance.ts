@@ -65,7 +65,7 @@ export const answerMatch = defineRule({
     if (isRepeat)
       return applied(match, amendAnswer(answers, membershipId, { updatedAt }), membershipId);
 
-    const waitlisted = body.response === 'going' && !outdated;
+    const waitlisted = body.response === 'going' && !outdated && !hasStarted;
     const queue = joinQueue(answers, {
       membershipId,
       response: body.response,
@@ -73,7 +73,7 @@ export const answerMatch = defineRule({
       outdated,
       updatedAt,
     });
-    return applied(match, fillPlaces(queue, match.maxPlayers), membershipId);
+    return applied(match, fillPlaces(queue, match, now), membershipId);
   },
 });
 

@@ -81,7 +81,7 @@ function settleEdit(
       movedFrom: hasMoved ? before.startsAt : null,
     };
   }
-  if (edited.maxPlayers !== before.maxPlayers) answers = fillPlaces(given, edited.maxPlayers);
+  if (hasMoved || edited.maxPlayers !== before.maxPlayers) answers = fillPlaces(given, edited, now);
   if (
     edited.status !== 'finished' &&
     isBigMove({ from: before.startsAt, to: edited.startsAt }, state.team.timeZone)

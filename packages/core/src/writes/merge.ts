@@ -61,14 +61,18 @@ function standingAnswer(a: Answer, b: Answer): Answer {
   return (a.place ?? 0) < (b.place ?? 0) ? a : b;
 }
 
-function mergeAttendance(state: TeamState, { from, into }: Merge): TeamPatch['attendance'] {
+function mergeAttendance(
+  state: TeamState,
+  { from, into }: Merge,
+  now: string,
+): TeamPatch['attendance'] {
   const merged = Object.values(state.matches).flatMap(match => {
     const answers = state.attendance[match.id] ?? [];
     const [source, target] = [answerOf(answers, from), answerOf(answers, into)];
     if (!source) return [];
     const dropped = target && standingAnswer(source, target) === target ? from : into;
     const kept = amendAnswer(withoutMember(answers, dropped), from, { membershipId: into });
-    return [[match.id, fillPlaces(kept, match.maxPlayers)] as const];
+    return [[match.id, fillPlaces(kept, match, now)] as const];
   });
   return Object.fromEntries(merged);
 }
@@ -105,10 +109,12 @@ export const mergeMembers = defineRule({
     historyOf: id,
     attendance: true,
   }),
-  apply(state, { id, body }) {
+  apply(state, { id, body, now }) {
     const from = requireMember(state, id);
     const into = namedMember(state, body.intoMembershipId, 'intoMembershipId');
-    if (from.id === into.id) refuse('player_twice');
+    if (id === body.intoMembershipId) refuse('player_twice');
+    // Another manager was first, or the reply to this merge was lost.
+    if (from.id === into.id) return { patch: {}, reply: into };
     // Only the history of `id` itself is at hand, so an id that was merged away is not followed.
     if (from.id !== id) refuse('not_found');
     if (from.userId !== null && into.userId !== null) refuse('two_accounts');
@@ -121,7 +127,7 @@ export const mergeMembers = defineRule({
       memberships: [member],
       deleted: [from.id],
       matches: mergeResults(state, merge),
-      attendance: mergeAttendance(state, merge),
+      attendance: mergeAttendance(state, merge, now),
       expenses: mergeShares(state, merge),
     };
     return { patch, reply: member };

@@ -57,9 +57,7 @@ export function releasePlaces(
     const answers = state.attendance[match.id] ?? [];
     if (match.startsAt <= now || match.status === 'finished' || !answerOf(answers, membershipId))
       return [];
-    return [
-      [match.id, fillPlaces(withoutMember(answers, membershipId), match.maxPlayers)] as const,
-    ];
+    return [[match.id, fillPlaces(withoutMember(answers, membershipId), match, now)] as const];
   });
   return Object.fromEntries(released);
 }

@@ -1,7 +1,16 @@
 import { standingOf, type Answer } from '../model/attendance';
+import type { Match } from '../model/match';
 
-/** Gives free places to those who have waited longest. Nobody loses a place that they hold. */
-export function fillPlaces(answers: Answer[], maxPlayers: number | null): Answer[] {
+/**
+ * Gives free places to those who have waited longest. Nobody loses a place that they hold, and from
+ * kick-off nobody gains one, since they would count as having played.
+ */
+export function fillPlaces(
+  answers: Answer[],
+  { maxPlayers, startsAt }: Match,
+  now: string,
+): Answer[] {
+  if (now >= startsAt) return answers;
   let free =
     (maxPlayers ?? Infinity) - answers.filter(answer => standingOf(answer) === 'going').length;
   return answers.map(answer =>
