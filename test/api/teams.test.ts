@@ -1,17 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
+import { assertRefused } from '../contract/assertRefused';
+import { eventually } from '../support/eventually';
 import { inDays, join, setUpTeam, signUp } from '../support/people';
 import { startScratchServer } from '../support/scratchServer';
 
 let server;
 before(async () => (server = await startScratchServer()));
 after(() => server.stop());
-
-async function assertRefused(sending, status, code) {
-  const reply = await sending;
-  assert.deepEqual([reply.status, reply.body.code], [status, code]);
-}
 
 async function setUp() {
   const made = await setUpTeam(server.backend);
@@ -33,6 +30,41 @@ test('a create that is sent again makes no second team, and nobody else can take
   assert.deepEqual(await manager.call('POST', '/teams', team), team);
   assert.equal((await list('/teams')).length, 1);
   await assertRefused(player.send('POST', '/teams', team), 409, 'id_taken');
+});
+
+test('a create that is repeated under its key, even at the same moment, makes one team', async () => {
+  const { manager, team, list } = await setUp();
+  const create = key =>
+    manager.call(
+      'POST',
+      '/teams',
+      { ...team, id: undefined },
+      { headers: { 'idempotency-key': key } },
+    );
+  const [first, again] = await Promise.all(['one', 'one', 'two'].map(create));
+  assert.deepEqual(again, first);
+  assert.equal((await list('/teams')).length, 3);
+});
+
+test('joining and deleting the account at the same moment do not deadlock', async () => {
+  const { player, team, enter } = await setUp();
+  const untilWaiting = count =>
+    eventually(async () => {
+      const { rowCount } = await server.pool.query(
+        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      );
+      assert.ok(rowCount >= count);
+    });
+  const requests = [];
+  await server.teams.transaction(async ({ open }) => {
+    await open(team.id);
+    await untilWaiting(requests.push(enter(player)));
+    await untilWaiting(requests.push(player.send('DELETE', '/account')));
+  });
+  assert.deepEqual(
+    (await Promise.all(requests)).map(({ status }) => status),
+    [200, 204],
+  );
 });
 
 test('a code ignores case and spaces, joins once, and ends when it is replaced', async () => {

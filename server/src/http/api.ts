@@ -1,4 +1,4 @@
-import { id } from '@turnout/core/model/fields';
+import { id, line } from '@turnout/core/model/fields';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
@@ -21,5 +21,7 @@ export type Api = FastifyInstance<
 export const teamParams = z.object({ teamId: id });
 export const idParams = z.object({ id });
 export const teamRowParams = z.object({ teamId: id, id });
+
+export const keyHeader = z.looseObject({ 'idempotency-key': line(1, 200).optional() });
 
 export const listOf = <Row extends z.ZodType>(row: Row) => z.object({ items: z.array(row) });

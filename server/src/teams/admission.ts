@@ -6,6 +6,7 @@ import type { TeamState } from '@turnout/core/model/teamState';
 import { refuse } from '@turnout/core/refusal';
 import { joinTeam } from '@turnout/core/writes/team';
 
+import { lockUser } from '../auth/users';
 import type { Database } from '../db/database';
 
 export function teamsOf(db: Database, userId: string) {
@@ -31,16 +32,17 @@ export async function unusedInviteCode(db: Database): Promise<string> {
   return holder ? unusedInviteCode(db) : code;
 }
 
+/** Call it before locking a team: deleting an account takes its locks in that order too. */
+export async function lockEntrant(db: Database, userId: string) {
+  const user = (await lockUser(db, 'id', userId)) ?? refuse('signed_out');
+  return { user, teams: await teamsOf(db, userId) };
+}
+
+type Entrant = Awaited<ReturnType<typeof lockEntrant>>;
+
 /** The membership with which a user enters a team. `state` holds all the team's memberships. */
-export async function admit(db: Database, state: TeamState, userId: string, now: string) {
-  const user = await db
-    .selectFrom('users')
-    .select(['id', 'displayName'])
-    .where('id', '=', userId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  const others = (await teamsOf(db, userId)).filter(team => team.id !== state.team.id);
-  if (others.length >= LIMITS.teamsPerUser)
+export function admit({ user, teams }: Entrant, state: TeamState, now: string) {
+  if (teams.filter(team => team.id !== state.team.id).length >= LIMITS.teamsPerUser)
     refuse('too_many_teams', { limit: LIMITS.teamsPerUser });
-  return joinTeam(state, { user: user ?? refuse('signed_out'), newId: randomUUID(), now });
+  return joinTeam(state, { user, newId: randomUUID(), now });
 }

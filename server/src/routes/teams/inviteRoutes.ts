@@ -7,7 +7,7 @@ import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
 import { requireRole } from '../../teamData/access';
 import { ALL_ROWS } from '../../teamData/loadRows';
-import { admit, unusedInviteCode } from '../../teams/admission';
+import { admit, lockEntrant, unusedInviteCode } from '../../teams/admission';
 
 export function inviteRoutes(api: Api, { db, pool, teams, clock }: Dependencies) {
   const guesses = createAttemptLimit(pool, {
@@ -31,10 +31,11 @@ export function inviteRoutes(api: Api, { db, pool, teams, clock }: Dependencies)
       await attempt.refund();
 
       return teams.transaction(async transaction => {
+        const entrant = await lockEntrant(transaction.db, userId);
         const { state, save } = await transaction.open(found.id, { memberships: ALL_ROWS });
         // It may have been replaced while this waited for the lock.
         if (state.team.inviteCode !== body.code) refuse('code_not_found');
-        const membership = await admit(transaction.db, state, userId, clock());
+        const membership = admit(entrant, state, clock());
         if (membership !== state.memberships[membership.id])
           await save({ memberships: [membership] }, membership);
         return { team: state.team, membership };

@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
 import { teamRow } from '@turnout/core/model/team';
 import { listedTeam } from '@turnout/core/sync/changes';
-import { newTeam, newTeamBody } from '@turnout/core/writes/team';
+import { newTeamBody } from '@turnout/core/writes/team';
 
 import type { Dependencies } from '../../dependencies';
-import { listOf, teamParams, type Api } from '../../http/api';
+import { keyHeader, listOf, teamParams, type Api } from '../../http/api';
 import { addWriteRoutes } from '../../http/writeRoute';
 import { requireRole } from '../../teamData/access';
 import { loadRows } from '../../teamData/loadRows';
-import { admit, teamsOf, unusedInviteCode } from '../../teams/admission';
+import { teamsOf } from '../../teams/admission';
+import { foundTeam } from '../../teams/foundTeam';
 
 export function teamRoutes(api: Api, dependencies: Dependencies) {
   const { db, teams, clock } = dependencies;
@@ -21,31 +20,11 @@ export function teamRoutes(api: Api, dependencies: Dependencies) {
 
   api.post(
     '/teams',
-    { schema: { body: newTeamBody, response: { 201: teamRow } } },
-    async ({ userId, body }, reply) => {
-      const id = body.id ?? randomUUID();
-      const madeEarlier = (await teamsOf(db, userId)).find(
-        team => team.id === id && team.createdBy === userId,
-      );
-      reply.status(201);
-      if (madeEarlier) return madeEarlier;
-
-      return teams.transaction(async transaction => {
-        const team = newTeam(body, {
-          id,
-          inviteCode: await unusedInviteCode(transaction.db),
-          createdBy: userId,
-        });
-        await transaction.db
-          .insertInto('teams')
-          .values({ ...team, crestUrl: null })
-          .execute();
-        // Saving it whole makes the crest a change like any other, for listeners to check.
-        const { state, save } = await transaction.open(id);
-        const founder = await admit(transaction.db, state, userId, clock());
-        await save({ team, memberships: [founder] }, founder);
-        return team;
-      });
+    { schema: { headers: keyHeader, body: newTeamBody, response: { 201: teamRow } } },
+    async ({ userId, body, headers }, reply) => {
+      const founding = { userId, body, key: headers['idempotency-key'], now: clock() };
+      const team = await teams.transaction(transaction => foundTeam(transaction, founding));
+      return reply.status(201).send(team);
     },
   );
 
