@@ -1,5 +1,6 @@
 import { id as rowId } from '@turnout/core/model/fields';
 import { DAY, shift } from '@turnout/core/time/instants';
+import { sql } from 'kysely';
 import type { Generated } from 'kysely';
 
 import type { Database } from '../db/database';
@@ -17,7 +18,6 @@ const UNUSED_LIFETIME = 7 * DAY;
 
 export const pictureUrl = (publicUrl: string, id: string) => `${publicUrl}/media/${id}`;
 
-/** Whatever the host, since the server's address may have changed after the upload. */
 export const pictureIdIn = (url: string) => rowId.safeParse(url.split('/').at(-1)).data;
 
 /** Gives the picture's id. Past the limit, the user's oldest unused uploads make room for it. */
@@ -43,15 +43,24 @@ export async function storeUpload(db: Database, uploaderId: string, picture: Pic
   return id;
 }
 
-/** Hands an unused upload of the user's to a team. False if they have none with this id. */
+/** Hands an unused upload of the user's to a team. False unless it is that, or the team's already. */
 export async function claimUpload(db: Database, id: string, uploaderId: string, teamId: string) {
   const { numUpdatedRows } = await db
     .updateTable('pictures')
     .set({ uploaderId: null, teamId })
     .where('id', '=', id)
-    .where('uploaderId', '=', uploaderId)
+    .where(is => is.or({ uploaderId, teamId }))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
+}
+
+/** Deletes those of a team's pictures that are neither its crest nor anybody's photo. */
+export async function deleteUnusedPictures(db: Database, teamId: string) {
+  await sql`DELETE FROM pictures WHERE team_id = ${teamId} AND NOT EXISTS (
+    SELECT FROM teams JOIN memberships ON team_id = teams.id
+    WHERE teams.id = ${teamId} AND pictures.id::text IN (right(crest_url, 36), right(photo_url, 36)))`.execute(
+    db,
+  );
 }
 
 export async function deleteStaleUploads(db: Database, now: string) {

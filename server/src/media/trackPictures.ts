@@ -3,16 +3,13 @@ import type { Team } from '@turnout/core/model/team';
 import { refuse } from '@turnout/core/refusal';
 
 import type { ChangeListener } from '../teamData/teamWriter';
-import { claimUpload, pictureIdIn, pictureUrl } from './pictures';
+import { claimUpload, deleteUnusedPictures, pictureIdIn, pictureUrl } from './pictures';
 
 function picturesOf(team: Team, members: (Membership | undefined)[]): string[] {
   return [team.crestUrl, ...members.map(member => member?.photoUrl)].flatMap(url => url ?? []);
 }
 
-/**
- * An upload serves as one crest or photo: a change may bring in only an unused one of its author's,
- * and a picture that it lets go of is deleted.
- */
+/** A change may bring in its author's uploads and the team's own pictures. One that loses its last use goes. */
 export function trackPictures(publicUrl: string): ChangeListener {
   return async (db, { before, patch, actor }) => {
     const { team = before.team, memberships = [], deleted = [] } = patch;
@@ -34,7 +31,6 @@ export function trackPictures(publicUrl: string): ChangeListener {
         });
     }
 
-    const dropped = held.filter(url => !kept.includes(url)).flatMap(url => pictureIdIn(url) ?? []);
-    if (dropped.length > 0) await db.deleteFrom('pictures').where('id', 'in', dropped).execute();
+    if (held.some(url => !kept.includes(url))) await deleteUnusedPictures(db, team.id);
   };
 }

@@ -18,7 +18,7 @@ const uploadForm = z.object({
   file: z.instanceof(Buffer).meta({
     type: 'string',
     format: 'binary',
-    description: 'A JPEG, PNG or WebP, to serve as one crest or photo',
+    description: 'A JPEG, PNG or WebP, to serve as a crest or photo in one team',
   }),
 });
 
