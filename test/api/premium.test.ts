@@ -192,6 +192,20 @@ test('Apple’s sandbox is asked before the app’s first release too', async ()
   assert.equal(await team.claim(sale), sale.until);
 });
 
+test('knowing the id of an Apple purchase that has no account is not enough to claim it', async () => {
+  const base64 = part => Buffer.from(JSON.stringify(part)).toString('base64url');
+  for (const buyerId of [crypto.randomUUID(), undefined]) {
+    const [team, sale] = [
+      await newTeam(await signUp(server.backend)),
+      await sell('apple', { buyerId }),
+    ];
+    const homeMade = [{ alg: 'ES256' }, { transactionId: sale.id }, {}].map(base64).join('.');
+    for (const receipt of [sale.id, homeMade])
+      assert.equal(await team.claim({ ...sale, receipt }), '409 purchase_not_yours');
+    assert.equal(await team.claim(sale), sale.until);
+  }
+});
+
 test('a Google purchase is acknowledged, also after a failed try', async () => {
   mock.faults.failsToAcknowledge = true;
   const sale = await sell('google');

@@ -40,6 +40,7 @@ const appleTransaction = sale =>
     bundleId: sale.app,
     productId: sale.productId,
     appAccountToken: sale.buyerId,
+    originalPurchaseDate: sale.soldAt,
     expiresDate: Date.parse(sale.until) - (sale.state === 'grace' ? 16 * DAY : 0),
   });
 
@@ -163,6 +164,7 @@ export async function startMockStores(clock) {
         app: APP,
         productId: `${APP}.premium`,
         state: 'active',
+        soldAt: Date.parse(clock()),
         ...fields,
       };
       world.sales.push(sale);

@@ -1,10 +1,11 @@
 import type { KeyObject } from 'node:crypto';
 
+import { APP_ID } from '@turnout/core/appLinks';
 import { MINUTE, shift } from '@turnout/core/time/instants';
 import { decodeJwt, SignJWT } from 'jose';
 import { z } from 'zod';
 
-import { APP_ID, askStore, bodyOf, type Purchase, type Store, type StoreReply } from './store';
+import { askStore, bodyOf, type Purchase, type Store, type StoreReply } from './store';
 
 type AppStoreSettings = {
   productId: string;
@@ -18,7 +19,7 @@ type AppStoreSettings = {
 const STATUS = { active: 1, gracePeriod: 4 };
 const ERROR = { invalidTransactionId: 4000006, transactionIdNotFound: 4040010 };
 
-// Signatures go unchecked: a receipt is read only for its id, and the rest comes from Apple by TLS.
+// Signatures go unchecked: a receipt is only compared with what comes from Apple by TLS.
 const signed = z.jwt().transform((token, context): unknown => {
   try {
     return decodeJwt(token);
@@ -29,18 +30,26 @@ const signed = z.jwt().transform((token, context): unknown => {
 });
 
 const transactionId = z.string().regex(/^\d{1,30}$/);
-const receiptsTransactionId = transactionId.or(
-  signed.pipe(z.object({ transactionId })).transform(payload => payload.transactionId),
-);
+// What the customer's phone knows of a purchase, and someone who counts through ids does not.
+const particulars = z.object({
+  appAccountToken: z.string().toLowerCase().optional(),
+  originalPurchaseDate: z.number().optional(),
+});
+const secretOf = (transaction: z.infer<typeof particulars>) =>
+  transaction.appAccountToken ?? transaction.originalPurchaseDate;
+
+const shownTransaction = transactionId
+  .transform((id): unknown => ({ transactionId: id }))
+  .or(signed)
+  .pipe(particulars.extend({ transactionId }));
 
 const subscription = z.object({
   status: z.number(),
   originalTransactionId: transactionId,
   signedTransactionInfo: signed.pipe(
-    z.object({
+    particulars.extend({
       bundleId: z.string(),
       productId: z.string(),
-      appAccountToken: z.string().optional(),
       previousOriginalTransactionId: z.string().optional(),
       expiresDate: z.number(),
     }),
@@ -54,20 +63,17 @@ const failure = z.object({ errorCode: z.number() });
 
 const errorOf = (reply: StoreReply) => failure.safeParse(reply.body).data?.errorCode;
 
-function purchaseFrom({
-  status,
-  originalTransactionId,
-  signedTransactionInfo: transaction,
-  signedRenewalInfo: renewal,
-}: Subscription): Purchase {
+function purchaseFrom(found: Subscription, shown: z.infer<typeof particulars>): Purchase {
+  const { status, signedTransactionInfo: transaction, signedRenewalInfo: renewal } = found;
   const paidUntil = {
     [STATUS.active]: transaction.expiresDate,
     [STATUS.gracePeriod]: renewal.gracePeriodExpiresDate,
   }[status];
   return {
-    purchaseId: originalTransactionId,
+    purchaseId: found.originalTransactionId,
     productId: transaction.productId,
     buyerId: transaction.appAccountToken,
+    isGuessable: secretOf(shown) !== secretOf(transaction),
     paidUntil: paidUntil ? new Date(paidUntil).toISOString() : null,
     replaces: transaction.previousOriginalTransactionId,
   };
@@ -103,8 +109,9 @@ export function createAppStore(settings: AppStoreSettings): Store {
 
   return {
     async find(receipt, now) {
-      const id = receiptsTransactionId.safeParse(receipt).data;
-      if (!id) return null;
+      const shown = shownTransaction.safeParse(receipt).data;
+      if (!shown) return null;
+      const id = shown.transactionId;
       const reply = await askForStatuses(id, now);
       if (Object.values(ERROR).some(code => code === errorOf(reply))) return null;
 
@@ -113,7 +120,7 @@ export function createAppStore(settings: AppStoreSettings): Store {
         .parse(bodyOf('The App Store', reply))
         .data.flatMap(group => group.lastTransactions)
         .filter(isPremium)
-        .map(purchaseFrom);
+        .map(found => purchaseFrom(found, shown));
       const named = purchases.find(purchase => purchase.purchaseId === id);
       return named ?? purchases.find(purchase => purchase.paidUntil) ?? purchases[0] ?? null;
     },

@@ -31,7 +31,10 @@ export async function claimPurchase(
     await requireRole(db, userId, { teamId }, 'manager');
     if (purchase.acknowledge) await addRecheck(db, { source, purchaseId: purchase.purchaseId });
     const buyerId = await existingBuyerId(db, purchase);
-    return { userId, ...settleClaim(claim, { ...known, buyerId }) };
+    return {
+      userId,
+      ...settleClaim(claim, { ...known, buyerId, isGuessable: purchase.isGuessable }),
+    };
   });
   if (refusal) throw refusal;
 }

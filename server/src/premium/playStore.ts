@@ -1,8 +1,9 @@
+import { APP_ID } from '@turnout/core/appLinks';
 import { instant } from '@turnout/core/model/fields';
 import { z } from 'zod';
 
 import { createGoogleAccess, type ServiceAccount } from './googleAccess';
-import { APP_ID, bodyOf, type Store } from './store';
+import { bodyOf, type Store } from './store';
 
 type PlayStoreSettings = ServiceAccount & { productId: string; apiUrl: string };
 

@@ -1,8 +1,5 @@
 import { SECOND } from '@turnout/core/time/instants';
 
-/** The iOS bundle id and the Android package name. */
-export const APP_ID = 'app.turnout';
-
 /** A subscription to Premium, as its store reports it now. */
 export type Purchase = {
   /** Stays the same across renewals, and serves as a receipt. */
@@ -10,6 +7,8 @@ export type Purchase = {
   productId: string;
   /** The user id that the app gave the store when buying. */
   buyerId?: string;
+  /** The receipt held no more than an id, which anyone could have guessed. */
+  isGuessable?: boolean;
   /** Null when the store grants nothing: expired, refunded, on hold or not yet paid. */
   paidUntil: string | null;
   /** The `purchaseId` that this one takes over from. */

@@ -1,12 +1,13 @@
 import { createPrivateKey } from 'node:crypto';
 
+import { APP_ID } from '@turnout/core/appLinks';
 import type { StoreName } from '@turnout/core/model/entitlement';
 import { z } from 'zod';
 
 import { readEnvironment, type Environment } from '../config/settings';
 import { createAppStore } from './appStore';
 import { createPlayStore } from './playStore';
-import { APP_ID, type Store } from './store';
+import { type Store } from './store';
 
 /** The receipt checker of each store that has settings. */
 export type Stores = Partial<Record<StoreName, Store>>;

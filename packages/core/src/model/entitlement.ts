@@ -7,9 +7,7 @@ export type StoreName = z.infer<typeof source>;
 
 export const claimBody = z.object({
   source,
-  receipt: line(1, 20_000).describe(
-    "Apple's signed transaction or its id, or Google's purchase token",
-  ),
+  receipt: line(1, 20_000).describe("Apple's signed transaction, or Google's purchase token"),
   move: z.boolean().optional().describe('Take the subscription from the team that it serves'),
 });
 export type ClaimBody = z.infer<typeof claimBody>;

@@ -6,6 +6,8 @@ type KnownPurchase = {
   isPaid: boolean;
   /** The account that the store names as the buyer, if it still exists. */
   buyerId?: string;
+  /** Such a receipt serves the purchase's owner, but makes nobody its owner. */
+  isGuessable?: boolean;
   /** What was on record before this claim. */
   held?: { userId: string | null; teamId: string | null; expiresAt: string | null };
 };
@@ -16,10 +18,10 @@ type KnownPurchase = {
  */
 export function settleClaim(
   { userId, teamId, move }: Claim,
-  { isPaid, buyerId, held }: KnownPurchase,
+  { isPaid, buyerId, isGuessable, held }: KnownPurchase,
 ): { teamId: string; refusal?: Refusal } {
-  const ownerId = buyerId ?? held?.userId ?? userId;
-  if (ownerId !== userId) refuse('purchase_not_yours');
+  const ownerId = buyerId ?? held?.userId;
+  if (ownerId ? ownerId !== userId : isGuessable) refuse('purchase_not_yours');
 
   const served = held?.teamId ?? teamId;
   if (!isPaid) return { teamId: served, refusal: new Refusal('purchase_inactive') };
