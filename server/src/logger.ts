@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { pino } from 'pino';
 
 import type { Settings } from './config/settings';
+import { Outage } from './outage';
 
 const MAIL_ADDRESS = /[\w.+'%-]{1,64}@[\w-]+(\.[\w-]+)+/g;
 
@@ -16,12 +17,10 @@ export function createLogger({ LOG_LEVEL }: Settings) {
         route: request.routeOptions.url,
       }),
       // A database error's other fields quote the row.
-      err: ({ name, message, code, stack }: NodeJS.ErrnoException) => ({
-        name,
-        message,
-        code,
-        stack,
-      }),
+      err: (error: NodeJS.ErrnoException) => {
+        const { name, message, code, stack } = error;
+        return { name, message, code, stack: error instanceof Outage ? undefined : stack };
+      },
     },
     // SMTP servers quote the recipient in their refusals.
     hooks: { streamWrite: line => line.replace(MAIL_ADDRESS, '[address]') },

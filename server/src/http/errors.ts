@@ -4,8 +4,8 @@ import type { FastifyError } from 'fastify';
 import { isUniqueViolation } from '../db/database';
 import type { Api } from './api';
 
-// Lost connections, deadlocks, an overloaded or restarting PostgreSQL.
-const PASSING_FAULT = /^(ECONN|EPIPE|ETIMEDOUT|08|40|53|57)/;
+// Lost connections, deadlocks, a row deleted under a request, an overloaded or restarting PostgreSQL.
+const PASSING_FAULT = /^(ECONN|EPIPE|ETIMEDOUT|08|23503|40|53|57)/;
 // pg gives these no code.
 const LOST_CONNECTION =
   /Connection terminated|not queryable|timeout exceeded when trying to connect/;
@@ -27,7 +27,7 @@ export function answerErrors(api: Api) {
   api.setNotFoundHandler(() => refuse('not_found'));
   api.setErrorHandler((error: FastifyError, request, reply) => {
     const refusal = refusalFor(error);
-    if (refusal.status >= 500) request.log.error(error);
+    if (refusal.status >= 500 && !(error instanceof Refusal)) request.log.error(error);
     return reply.status(refusal.status).send(refusal.toJSON());
   });
 }

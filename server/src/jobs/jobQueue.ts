@@ -4,6 +4,7 @@ import {
   parseCronItems,
   run,
   type CronItem,
+  type Job,
   type Runner,
   type TaskList,
 } from 'graphile-worker';
@@ -73,8 +74,12 @@ export function createJobQueue(pool: pg.Pool) {
     repeat,
 
     async start(log: FastifyBaseLogger) {
-      const logger = new Logger(() => (level, message) => {
-        if (level === 'error') log.error(message);
+      const logger = new Logger(() => (level, message, meta = {}) => {
+        if (level !== 'error') return;
+        // The library's own message about a failed job has the whole stack in it.
+        const { job, error: err } = meta as { job?: Job; error?: unknown };
+        if (job) log.error({ err, job: job.task_identifier, attempt: job.attempts }, 'job failed');
+        else log.error(message);
       });
       runner = await run({
         pgPool: pool,

@@ -2,6 +2,7 @@ import { MINUTE } from '@turnout/core/time/instants';
 import { createTransport, type NodemailerError } from 'nodemailer';
 
 import type { Settings } from '../config/settings';
+import { Outage } from '../outage';
 import { letterAsHtml, letterAsText, type Letter } from './letter';
 
 /** Rejects with a MailFailure. */
@@ -10,7 +11,7 @@ export type Mailer = { send(to: string, letter: Letter): Promise<void> };
 // Other refusals, such as 530 and 554, point at our own settings.
 const MAILBOX_REFUSALS = [501, 550, 551, 552, 553];
 
-export class MailFailure extends Error {
+export class MailFailure extends Outage {
   readonly code?: string;
   readonly responseCode?: number;
   /** The address itself was refused, so trying again is of no use. */

@@ -1,5 +1,7 @@
 import { SECOND } from '@turnout/core/time/instants';
 
+import { Outage } from '../outage';
+
 /** A subscription to Premium, as its store reports it now. */
 export type Purchase = {
   /** Stays the same across renewals, and serves as a receipt. */
@@ -39,6 +41,6 @@ export async function askStore(url: string, request: RequestInit) {
 export type StoreReply = Awaited<ReturnType<typeof askStore>>;
 
 export function bodyOf(storeName: string, { ok, status, body }: StoreReply): unknown {
-  if (!ok) throw new Error(`${storeName} answered ${status}.`);
+  if (!ok) throw new Outage(`${storeName} answered ${status}.`);
   return body;
 }
