@@ -1,3 +1,5 @@
+import { SECOND } from '@turnout/core/time/instants';
+
 import { buildApp } from './app';
 import type { Settings } from './config/settings';
 import { createDatabase, createPool } from './db/database';
@@ -10,6 +12,9 @@ import { createTeamSignals } from './teamData/teamSignals';
 import { createTeamWriter } from './teamData/teamWriter';
 
 type HandedIn = Pick<Dependencies, 'stores'> & Partial<Pick<Dependencies, 'clock'>>;
+
+// For requests that are under way at a stop. A phone that lost its signal halfway never finishes one.
+const STOP_GRACE = 5 * SECOND;
 
 /** Migrates the database, then serves HTTP and runs jobs until stopped. */
 export async function startServer(
@@ -41,7 +46,9 @@ export async function startServer(
 
   async function stop() {
     signals.close();
+    const cutOff = setTimeout(() => api.server.closeAllConnections(), STOP_GRACE);
     await Promise.all([api.close(), jobs.stop()]);
+    clearTimeout(cutOff);
     await pool.end();
   }
   return { url, dependencies, stop };
