@@ -3,10 +3,9 @@ import type { User } from '@turnout/core/model/account';
 import { standingOf } from '@turnout/core/model/attendance';
 import { endOf } from '@turnout/core/model/match';
 import { remindersFor } from '@turnout/core/reminders/plan';
-import { noticeTexts } from '@turnout/core/reminders/texts';
 import { mapsLink } from '@turnout/core/schedule/mapsLink';
-import { DAY, HOUR, SECOND, shift } from '@turnout/core/time/instants';
-import ical, {
+import { DAY, shift } from '@turnout/core/time/instants';
+import {
   ICalAlarmType,
   ICalEventStatus,
   ICalEventTransparency,
@@ -18,6 +17,7 @@ import type { Database } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { memberAnswer } from '../teamData/memberAnswer';
 import { translator } from '../translator';
+import { calendarText } from './calendarText';
 
 type Subscriber = Pick<User, 'id' | 'locale' | 'reminderMinutes'>;
 
@@ -47,7 +47,7 @@ export async function calendarOf({ db, clock, settings }: Dependencies, user: Su
 
   const events = matches.map((match): ICalEventData => {
     const { id, sequence, venueName, lat, lng } = match;
-    const fixture = noticeTexts(match, user).fixture(match);
+    const fixture = t('terms:fixture', { team: match.name, opponent: match.opponent });
     const standing = standingOf(match.answer ?? undefined);
     const isCancelled = match.status === 'cancelled';
     const isExpected = remindersFor(match, { ...user, standing }).length > 0;
@@ -77,6 +77,5 @@ export async function calendarOf({ db, clock, settings }: Dependencies, user: Su
     };
   });
 
-  const prodId = { company: 'Turnout', product: 'Turnout' };
-  return ical({ name: 'Turnout', prodId, ttl: HOUR / SECOND, events }).toString();
+  return calendarText(events);
 }
