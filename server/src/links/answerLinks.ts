@@ -1,8 +1,9 @@
 import { managesTeam } from '@turnout/core/model/membership';
 
-import { drawToken, hashToken } from '../auth/tokens';
+import { hashToken } from '../auth/tokens';
 import type { Database } from '../db/database';
 import type { TeamChange } from '../teamData/teamWriter';
+import { issueLink } from './issueLink';
 
 export type LinkedPlayer = { teamId: string; membershipId: string };
 
@@ -15,17 +16,12 @@ declare module '../db/tables' {
 /** Added to a link, makes the page list this match however far off it is, and scroll to it. */
 export const atMatch = (matchId: string) => `?match=${matchId}#match`;
 
-export async function createAnswerLink(
+export function createAnswerLink(
   db: Database,
   { teamId, membershipId }: LinkedPlayer,
   madeBy: string | null = null,
 ) {
-  const { token, hash } = drawToken();
-  await db.insertInto('answerLinks').values({ hash, teamId, membershipId, madeBy }).execute();
-  return {
-    path: `/answer/${token}`,
-    discard: () => db.deleteFrom('answerLinks').where('hash', '=', hash).execute(),
-  };
+  return issueLink(db, 'answerLinks', { teamId, membershipId, madeBy });
 }
 
 export function findLinkedPlayer(db: Database, token: string): Promise<LinkedPlayer | undefined> {

@@ -19,14 +19,8 @@ export type Letter = {
   unsubscribe?: Link;
 };
 
-export function letterAsText({
-  paragraphs,
-  panels = [],
-  code,
-  actions = [],
-  footnote,
-  unsubscribe,
-}: Letter): string {
+export function letterAsText(letter: Letter): string {
+  const { paragraphs, panels = [], code, actions = [], footnote, unsubscribe } = letter;
   const spelledOut = ({ label, url }: Link) => `${label}: ${url}`;
   return [
     ...paragraphs,
@@ -58,16 +52,8 @@ const STYLES = {
   small: 'color:#4B5563;font-size:13px',
 };
 
-export function letterAsHtml({
-  locale,
-  subject,
-  paragraphs,
-  panels = [],
-  code,
-  actions = [],
-  footnote,
-  unsubscribe,
-}: Letter): string {
+export function letterAsHtml({ locale, subject, ...parts }: Letter): string {
+  const { paragraphs, panels = [], code, actions = [], footnote, unsubscribe } = parts;
   const paragraph = (style: string, text?: string) => text && html`<p style="${style}">${text}</p>`;
   const link = (style: string, { label, url }: Link) =>
     html`<a style="${style}" href="${url}">${label}</a>`;

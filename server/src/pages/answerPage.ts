@@ -7,8 +7,9 @@ import { playersMissing } from '@turnout/core/reminders/events';
 import { mapsLink } from '@turnout/core/schedule/mapsLink';
 import { formatsFor } from '@turnout/core/wording/formats';
 
-import { html, type Html } from './html';
 import { translator } from '../translator';
+import { html, type Html } from './html';
+import { messagePage } from './sendPage';
 
 type View = {
   state: TeamState;
@@ -112,5 +113,5 @@ export function answerPage(view: View) {
 
 export function endedLinkPage(locale: string) {
   const t = wordsIn(locale);
-  return { locale, title: t('goneTitle'), body: html`<p class="card">${t('gone')}</p>` };
+  return messagePage(locale, t('goneTitle'), t('gone'));
 }

@@ -23,10 +23,13 @@ export function browserLocale(request: FastifyRequest): string {
   return wanted.find(locale => locale.toLowerCase().split('-')[0] === language) ?? language;
 }
 
-export function sendPage(
-  reply: FastifyReply,
-  { locale, title, body }: { locale: string; title: string; body: Html },
-) {
+type Page = { locale: string; title: string; body: Html };
+
+export function messagePage(locale: string, title: string, message: string): Page {
+  return { locale, title, body: html`<p class="card">${message}</p>` };
+}
+
+export function sendPage(reply: FastifyReply, { locale, title, body }: Page) {
   const page = html`<!doctype html>
     <html lang="${locale}">
       <head>

@@ -9,12 +9,12 @@ import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 import type { Dependencies } from '../dependencies';
+import { atMatch, createAnswerLink } from '../links/answerLinks';
+import { createUnsubscribeLink } from '../links/unsubscribeLinks';
 import { MailFailure } from '../mail/mailer';
 import { ALL_ROWS, loadRows } from '../teamData/loadRows';
-import { atMatch, createAnswerLink } from '../links/answerLinks';
 import { claimNotices, mailedMembers, type Addressee, type Cause } from './noticeQueue';
 import { teamLetter } from './teamLetter';
-import { createUnsubscribeLink } from '../routes/teamMail/unsubscribeRoutes';
 
 function findReader(db: Database, { userId, teamId }: Addressee) {
   return mailedMembers(db)

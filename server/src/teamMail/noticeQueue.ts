@@ -1,5 +1,5 @@
 import type { MatchEvent } from '@turnout/core/reminders/events';
-import { MINUTE, shift } from '@turnout/core/time/instants';
+import { DAY, MINUTE, shift } from '@turnout/core/time/instants';
 import { sql, type Generated } from 'kysely';
 
 import type { Database } from '../db/database';
@@ -25,6 +25,8 @@ declare module '../db/tables' {
 
 export const DELIVERY_JOB = 'deliverTeamMail';
 const RETRIES_AT_ONCE = 1000;
+// Longer than any reminder or drop-out can come due a second time.
+const SENT_NOTICE_LIFE = 3 * DAY;
 
 /** The active members whom team mail reaches. */
 export function mailedMembers(db: Database) {
@@ -88,4 +90,12 @@ export async function claimNotices(db: Database, { userId, teamId }: Addressee) 
     releaseRest: () =>
       db.updateTable('mailNotices').set({ claimedUntil: null }).where(unsentOf(notices)).execute(),
   };
+}
+
+export async function deleteOldNotices(db: Database, now: string) {
+  await db
+    .deleteFrom('mailNotices')
+    .where('sent', 'is', true)
+    .where('dueAt', '<', shift(now, -SENT_NOTICE_LIFE))
+    .execute();
 }

@@ -9,12 +9,6 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { teamRowParams, type Api } from '../../http/api';
 import { PUBLIC } from '../../http/authentication';
-import { browserLocale, sendPage } from '../../pages/sendPage';
-import { requireRole } from '../../teamData/access';
-import { ALL_ROWS, loadRows, selectionFor } from '../../teamData/loadRows';
-import { performWrite } from '../../teamData/performWrite';
-import type { TeamTransaction } from '../../teamData/teamWriter';
-import { answerPage, endedLinkPage } from '../../pages/answerPage';
 import {
   atMatch,
   createAnswerLink,
@@ -23,6 +17,12 @@ import {
   followRoster,
   type LinkedPlayer,
 } from '../../links/answerLinks';
+import { answerPage, endedLinkPage } from '../../pages/answerPage';
+import { browserLocale, sendPage } from '../../pages/sendPage';
+import { requireRole } from '../../teamData/access';
+import { ALL_ROWS, loadRows, selectionFor } from '../../teamData/loadRows';
+import { performWrite } from '../../teamData/performWrite';
+import type { TeamTransaction } from '../../teamData/teamWriter';
 
 const MATCHES_SHOWN = 6;
 

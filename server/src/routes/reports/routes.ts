@@ -4,11 +4,12 @@ import { REPORT_KINDS, reportFileName, reportOf } from '@turnout/core/reports/re
 import { reportAsCsv } from '@turnout/core/reports/reportCsv';
 import { yearOfInstant } from '@turnout/core/stats/record';
 
+import { loadUser } from '../../auth/users';
 import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
+import { loadYear } from '../../stats/loadYear';
 import { requireRole } from '../../teamData/access';
 import { loadRows } from '../../teamData/loadRows';
-import { loadYear } from '../../stats/loadYear';
 import { statsQuery } from '../stats/schemas';
 
 export function reportRoutes(api: Api, { db, clock }: Dependencies) {
@@ -23,11 +24,7 @@ export function reportRoutes(api: Api, { db, clock }: Dependencies) {
 
         const year = query.year ?? yearOfInstant(clock(), team.timeZone);
         const report = reportOf(await loadYear(db, teamId, year), kind, year);
-        const { locale } = await db
-          .selectFrom('users')
-          .select('locale')
-          .where('id', '=', userId)
-          .executeTakeFirstOrThrow();
+        const { locale } = await loadUser(db, userId);
         return reply
           .type('text/csv; charset=utf-8')
           .header('content-disposition', `attachment; filename="${reportFileName(report)}.csv"`)

@@ -5,9 +5,9 @@ import { sql } from 'kysely';
 
 import type { Dependencies } from '../../dependencies';
 import { listOf, teamParams, type Api } from '../../http/api';
+import { loadYear } from '../../stats/loadYear';
 import { requireRole } from '../../teamData/access';
 import { loadRows } from '../../teamData/loadRows';
-import { loadYear } from '../../stats/loadYear';
 import { playerStatRow, statsQuery, statsReply } from './schemas';
 
 export function statsRoutes(api: Api, { db, clock }: Dependencies) {

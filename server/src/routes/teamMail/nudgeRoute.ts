@@ -13,7 +13,7 @@ declare module '../../db/tables' {
   }
 }
 
-export function addNudgeRoute(api: Api, { teams, clock }: Dependencies) {
+export function nudgeRoute(api: Api, { teams, clock }: Dependencies) {
   api.post(
     '/matches/:id/nudge',
     { schema: { params: idParams, response: { 200: nudgeReply } } },
