@@ -1,4 +1,4 @@
-import { plainName } from '../plainName';
+import { plainName } from '../wording/spelling';
 import type { Membership } from './membership';
 
 /** A name that a manager typed, and the account that seems to be the same person. */

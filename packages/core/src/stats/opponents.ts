@@ -1,6 +1,6 @@
 import type { FinishedMatch, Match } from '../model/match';
 import type { TeamState } from '../model/teamState';
-import { plainName } from '../plainName';
+import { plainName } from '../wording/spelling';
 import { finishedMatches } from './record';
 
 /** The finished matches against one opponent, whatever its case, accents and spacing. Newest first. */

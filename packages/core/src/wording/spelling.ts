@@ -1,3 +1,5 @@
+import { remembered } from '../remembered';
+
 /** Text on one line, without the invisible characters that copying brings along. */
 export function tidy(text: string): string {
   return text
@@ -17,6 +19,9 @@ export function fold(text: string): string {
     .replace(/ß/g, 'ss')
     .replace(/[\u2010-\u2015\u2212]/g, '-');
 }
+
+/** For searching: also without spacing, but with commas and signs such as €. */
+export const plainName = remembered((name: string) => fold(name).replace(/[\s.'’-]/g, ''));
 
 /** The same for two spellings of a name that differ in case, accents, spaces or punctuation. */
 export function nameKey(name: string): string {

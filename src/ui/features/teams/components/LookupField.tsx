@@ -1,4 +1,4 @@
-import { plainName } from '@turnout/core/plainName';
+import { plainName } from '@turnout/core/wording/spelling';
 import type { Option } from '@ui/shared/components/choice';
 import { Icon } from '@ui/shared/components/Icon';
 import { Row } from '@ui/shared/components/Row';
