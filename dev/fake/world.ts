@@ -29,6 +29,9 @@ export function createWorld(address: string, clock: () => string) {
     accountOf: (token: string) =>
       accounts.get(userIdsByToken.get(token) ?? '') ?? refuse('signed_out'),
 
+    teamOfMatch: (matchId: string) =>
+      [...teams.values()].find(({ state }) => matchId in state.matches),
+
     /** A team with the user's membership of it, refused as the server would. */
     enter(team: FakeTeam | undefined, userId: string, role: Role = 'player') {
       const member = team && membershipOfUser(team.state, userId);

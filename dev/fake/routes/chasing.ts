@@ -5,7 +5,14 @@ import { requireMember } from '@turnout/core/writes/lookups';
 import type { FakeRequest, FakeRoutes, World } from '../world';
 
 /** The fake sends no mail and serves no pages, so its links lead nowhere. */
-export function chasingRoutes({ address, accounts, teams, enter, clock }: World): FakeRoutes {
+export function chasingRoutes({
+  address,
+  accounts,
+  teams,
+  teamOfMatch,
+  enter,
+  clock,
+}: World): FakeRoutes {
   const nudgeTimes = new Map<string, string>();
   const calendarLinkIds = new Map<string, string>();
 
@@ -14,8 +21,7 @@ export function chasingRoutes({ address, accounts, teams, enter, clock }: World)
 
   return {
     'POST /matches/:id/nudge'({ user, id: matchId }) {
-      const holder = [...teams.values()].find(({ state }) => matchId in state.matches);
-      const { team, member } = enter(holder, user.id, 'manager');
+      const { team, member } = enter(teamOfMatch(matchId), user.id, 'manager');
       const silent = membersToNudge(team.state, {
         matchId,
         managerId: member.id,

@@ -12,7 +12,7 @@ import {
 
 import type { FakeRequest, FakeRoutes, World } from '../world';
 
-export function writeRoutes({ teams, enter, save, clock }: World): FakeRoutes {
+export function writeRoutes({ teams, teamOfMatch, enter, save, clock }: World): FakeRoutes {
   const repliesByKey = new Map<string, BackendReply>();
   const deletedIds = new Set<string>();
 
@@ -20,9 +20,7 @@ export function writeRoutes({ teams, enter, save, clock }: World): FakeRoutes {
     const { creates } = ruleOf(kind);
     const { id: givenId, updatedAt, ...body } = parseInput(requestBodyOf(kind), request.body);
     const id = creates ? (givenId ?? crypto.randomUUID()) : request.id || request.teamId;
-    const named = request.teamId
-      ? teams.get(request.teamId)
-      : [...teams.values()].find(({ state }) => state.matches[id]);
+    const named = request.teamId ? teams.get(request.teamId) : teamOfMatch(id);
     const { team, member } = enter(named, request.user.id);
 
     const { patch, reply, overtaken } = applyWrite(
@@ -41,7 +39,7 @@ export function writeRoutes({ teams, enter, save, clock }: World): FakeRoutes {
   }
 
   const route = (kind: WriteKind) => (request: FakeRequest) => {
-    const key = `${request.user.id} ${request.path} ${request.headers?.['idempotency-key'] ?? crypto.randomUUID()}`;
+    const key = `${request.user.id} ${kind} ${request.path} ${request.headers?.['idempotency-key'] ?? crypto.randomUUID()}`;
     const reply = repliesByKey.get(key) ?? perform(kind, request);
     repliesByKey.set(key, reply);
     return reply;
