@@ -1,11 +1,18 @@
 import type { PictureCache } from '@domain/device';
 import { Dirs, FileSystem } from 'react-native-file-access';
+import { z } from 'zod';
+
+// Hermes has it, but React Native's types leave it out.
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 // Not the cache folder, which the system empties: flyers need their pictures offline.
 const PICTURES = `${Dirs.DocumentDir}/pictures`;
 
 // On Android, only files in the cache folder can be shared.
 const shareablePath = (name: string) => `${Dirs.CacheDir}/${name.replace(/[^\w.-]+/g, '-')}`;
+
+// Text is written as bytes, since a string loses its byte order mark on the way to iOS.
+const asBase64 = (text: string) => z.util.uint8ArrayToBase64(new TextEncoder().encode(text));
 
 async function remove(path: string) {
   if (await FileSystem.exists(path)) await FileSystem.unlink(path);
@@ -18,7 +25,7 @@ export async function makeShareable(
 ): Promise<string> {
   const path = shareablePath(name);
   await remove(path);
-  if ('text' in content) await FileSystem.writeFile(path, content.text);
+  if ('text' in content) await FileSystem.writeFile(path, asBase64(content.text), 'base64');
   else await FileSystem.cp(content.uri.replace('file://', ''), path);
   return `file://${path}`;
 }

@@ -1,8 +1,18 @@
 import type { Pickers } from '@domain/device';
-import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 
 const LONGEST_SIDE = 1600;
+
+/** iOS deletes a picked file within minutes, and an import sends it again after each question. */
+async function lastingCopy(uri: string, fileName: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  return copy.localUri;
+}
 
 export const pickers: Pickers = {
   async pickPicture() {
@@ -22,8 +32,9 @@ export const pickers: Pickers = {
   async pickDocument() {
     try {
       // Any type, since providers label CSV and ICS files in many ways.
-      const [{ uri, size, ...file }] = await pick();
+      const [{ size, ...file }] = await pick();
       const name = file.name ?? 'fixtures';
+      const uri = await lastingCopy(file.uri, name);
       return { name, size, upload: { uri, name, type: file.type ?? 'application/octet-stream' } };
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;

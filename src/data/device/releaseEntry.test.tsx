@@ -31,6 +31,7 @@ jest.mock('@react-native-camera-roll/camera-roll', () => ({
 }));
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
+  keepLocalCopy: jest.fn(),
   isErrorWithCode: error => 'code' in error,
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
 }));
@@ -54,7 +55,9 @@ jest.mock('react-native-file-access', () => ({
   FileSystem: {
     exists: async path => mockFiles.has(path),
     mkdir: async () => {},
-    writeFile: async (path, text) => mockFiles.set(path, text),
+    // As on iOS, a string arrives without its byte order mark.
+    writeFile: async (path, text, encoding) =>
+      mockFiles.set(path, Buffer.from(text.replace(/^\uFEFF/, ''), encoding).toString()),
     cp: async (from, to) => mockFiles.set(to, from),
     mv: async (from, to) => mockFiles.set(to, from),
     fetch: jest.fn(),
@@ -127,6 +130,27 @@ test('a capture on iOS is sized in points, and shared from the cache folder', as
   expect(require('react-native-share').open.mock.lastCall[0].url).toBe(
     'file:///cache/..-Thursday-FC.png',
   );
+});
+
+test('a shared CSV keeps its byte order mark and its accents', async () => {
+  const text = '\uFEFFJoão;Çağrı;12,50 €;⚽\r\n';
+  await services.device.sharing.shareTextFile({ text, name: 'season.csv', type: 'text/csv' });
+
+  expect(mockFiles.get('/cache/season.csv')).toBe(text);
+});
+
+test('a picked document is uploaded from a copy that lasts', async () => {
+  const { pick, keepLocalCopy } = require('@react-native-documents/picker');
+  const { pickDocument } = services.device.pickers;
+  const file = { name: 'spring.csv', type: 'text/csv' };
+  pick.mockResolvedValue([{ ...file, uri: 'file:///tmp/Inbox/spring.csv', size: 80 }]);
+
+  keepLocalCopy.mockResolvedValueOnce([
+    { status: 'success', localUri: 'file:///cache/spring.csv' },
+  ]);
+  expect((await pickDocument()).upload).toEqual({ ...file, uri: 'file:///cache/spring.csv' });
+  keepLocalCopy.mockResolvedValueOnce([{ status: 'error', copyError: 'The disk is full.' }]);
+  await expect(pickDocument()).rejects.toThrow('The disk is full.');
 });
 
 test('the gallery tells a refusal, a failure and an add-only save apart', async () => {
