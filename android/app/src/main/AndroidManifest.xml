@@ -7,6 +7,11 @@
 
     <!-- netinfo declares this for Wi-Fi details, which Turnout does not read. -->
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
+    <!-- keychain declares these for items behind a fingerprint, and the tokens are not. -->
+    <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
+    <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+    <!-- With this, device-info asks Google Play where the install came from. -->
+    <uses-permission android:name="com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE" tools:node="remove" />
 
     <application
         android:name=".MainApplication"
