@@ -11,6 +11,7 @@ export function spawnServer(environment: Environment, entry = 'server/src/main.t
   const child = spawn(process.execPath, ['--import', 'tsx', entry], {
     env: environment as NodeJS.ProcessEnv,
   });
+  process.once('exit', () => child.kill());
   const server = {
     child,
     output: '',
