@@ -80,14 +80,18 @@ export const refusalBody = z.object({
 });
 export type RefusalBody = z.infer<typeof refusalBody>;
 
-/** A coded "no". Its message is English; the app translates `code` with `params`. */
+/**
+ * A coded "no". The app translates `code` with `params`. The message is for programmers: it is
+ * English, and names any `field` at fault.
+ */
 export class Refusal extends Error {
   readonly code: RefusalCode;
   readonly params: RefusalBody['params'];
   readonly status: number;
 
   constructor(code: RefusalCode, params?: RefusalBody['params']) {
-    super(sharedTranslator.t(code, { ns: 'errors', replace: params }));
+    const text = sharedTranslator.t(code, { ns: 'errors', replace: params });
+    super(params?.field ? `${params.field}: ${text}` : text);
     this.code = code;
     this.params = params;
     this.status = STATUS[code];

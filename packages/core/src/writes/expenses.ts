@@ -29,8 +29,9 @@ function checkExpense(
   { amount, matchId }: { amount?: string; matchId?: string | null },
 ) {
   const { currency } = state.team;
-  if (matchId && !state.matches[matchId]) refuse('unknown_match');
-  if (amount && !isPayable(amount, currency)) refuse('whole_amounts_only', { currency });
+  if (matchId && !state.matches[matchId]) refuse('unknown_match', { field: 'matchId' });
+  if (amount && !isPayable(amount, currency))
+    refuse('whole_amounts_only', { field: 'amount', currency });
 }
 
 function payersNamed(state: TeamState, ids: string[]): string[] {

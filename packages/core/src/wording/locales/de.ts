@@ -35,7 +35,7 @@ export const de: typeof en = {
     unpacked_too_large: 'Entpackt ist die Datei größer als {{megabytes}} MB.',
     invalid_input: '{{details}}',
     wrong_code: 'Der Code ist falsch oder abgelaufen. Prüfe ihn oder fordere einen neuen an.',
-    unknown_player: '{{field}}: Diese Person ist nicht im Team.',
+    unknown_player: 'Diese Person ist nicht im Team.',
     unknown_match: 'Dieses Spiel steht nicht im Kalender des Teams.',
     player_twice: 'Eine Person ist doppelt aufgeführt.',
     goals_exceed_score:
@@ -46,7 +46,7 @@ export const de: typeof en = {
     too_many_memberships: 'Ein Team kann höchstens {{limit}} Spieler haben, Ehemalige mitgezählt.',
     too_many_matches: 'Ein Team kann höchstens {{limit}} Spiele haben.',
     too_many_expenses: 'Ein Team kann höchstens {{limit}} Ausgaben haben.',
-    foreign_picture: '{{field}}: Lade das Bild zuerst bei Turnout hoch.',
+    foreign_picture: 'Lade das Bild zuerst bei Turnout hoch.',
     not_a_picture: 'Wähle ein JPEG-, PNG- oder WebP-Bild.',
     too_many_pixels: 'Das Bild hat mehr als {{megapixels}} Megapixel.',
     too_many_rows: 'Die Datei hat mehr als {{limit}} Zeilen oder Termine.',

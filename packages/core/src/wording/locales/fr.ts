@@ -36,7 +36,7 @@ export const fr: typeof en = {
     unpacked_too_large: 'Une fois décompressé, le fichier dépasse {{megabytes}} Mo.',
     invalid_input: '{{details}}',
     wrong_code: 'Ce code est incorrect ou a expiré. Vérifiez-le ou demandez-en un nouveau.',
-    unknown_player: '{{field}} : ce joueur ne fait pas partie de l’équipe.',
+    unknown_player: 'Ce joueur ne fait pas partie de l’équipe.',
     unknown_match: 'Ce match n’est pas au calendrier de l’équipe.',
     player_twice: 'Un joueur figure deux fois dans la liste.',
     goals_exceed_score:
@@ -47,7 +47,7 @@ export const fr: typeof en = {
     too_many_memberships: 'Une équipe peut compter {{limit}} joueurs au maximum, anciens compris.',
     too_many_matches: 'Une équipe peut avoir {{limit}} matchs au maximum.',
     too_many_expenses: 'Une équipe peut avoir {{limit}} dépenses au maximum.',
-    foreign_picture: '{{field}} : importez d’abord l’image dans Turnout.',
+    foreign_picture: 'Importez d’abord l’image dans Turnout.',
     not_a_picture: 'Choisissez une image JPEG, PNG ou WebP.',
     too_many_pixels: 'L’image dépasse {{megapixels}} mégapixels.',
     too_many_rows: 'Le fichier contient plus de {{limit}} lignes ou événements.',

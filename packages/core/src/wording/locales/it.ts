@@ -34,7 +34,7 @@ export const it: typeof en = {
     unpacked_too_large: 'Una volta estratto, il file supera {{megabytes}} MB.',
     invalid_input: '{{details}}',
     wrong_code: 'Il codice è errato o scaduto. Controllalo o chiedine uno nuovo.',
-    unknown_player: '{{field}}: questo giocatore non è in squadra.',
+    unknown_player: 'Questo giocatore non è in squadra.',
     unknown_match: 'Questa partita non è nel calendario della squadra.',
     player_twice: 'Un giocatore compare due volte.',
     goals_exceed_score:
@@ -45,7 +45,7 @@ export const it: typeof en = {
     too_many_memberships: 'Una squadra può avere al massimo {{limit}} giocatori, ex compresi.',
     too_many_matches: 'Una squadra può avere al massimo {{limit}} partite.',
     too_many_expenses: 'Una squadra può avere al massimo {{limit}} spese.',
-    foreign_picture: '{{field}}: prima carica l’immagine su Turnout.',
+    foreign_picture: 'Prima carica l’immagine su Turnout.',
     not_a_picture: 'Scegli un’immagine JPEG, PNG o WebP.',
     too_many_pixels: 'L’immagine supera {{megapixels}} megapixel.',
     too_many_rows: 'Il file ha più di {{limit}} righe o eventi.',

@@ -35,7 +35,7 @@ export const nl: typeof en = {
     unpacked_too_large: 'Uitgepakt is het bestand groter dan {{megabytes}} MB.',
     invalid_input: '{{details}}',
     wrong_code: 'Die code klopt niet of is verlopen. Controleer hem of vraag een nieuwe aan.',
-    unknown_player: '{{field}}: deze speler zit niet in het team.',
+    unknown_player: 'Deze speler zit niet in het team.',
     unknown_match: 'Deze wedstrijd staat niet in de agenda van het team.',
     player_twice: 'Een speler staat er twee keer in.',
     goals_exceed_score:
@@ -46,7 +46,7 @@ export const nl: typeof en = {
     too_many_memberships: 'Een team kan maximaal {{limit}} spelers hebben, inclusief oud-spelers.',
     too_many_matches: 'Een team kan maximaal {{limit}} wedstrijden hebben.',
     too_many_expenses: 'Een team kan maximaal {{limit}} uitgaven hebben.',
-    foreign_picture: '{{field}}: upload de afbeelding eerst naar Turnout.',
+    foreign_picture: 'Upload de afbeelding eerst naar Turnout.',
     not_a_picture: 'Kies een JPEG-, PNG- of WebP-afbeelding.',
     too_many_pixels: 'De afbeelding is groter dan {{megapixels}} megapixel.',
     too_many_rows: 'Het bestand heeft meer dan {{limit}} rijen of afspraken.',
