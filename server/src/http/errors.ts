@@ -1,7 +1,9 @@
 import { Refusal, refuse } from '@turnout/core/refusal';
-import type { FastifyError } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 
 import { isUniqueViolation } from '../db/database';
+import { errorPage } from '../pages/errorPage';
+import { browserLocale, sendPage } from '../pages/sendPage';
 import type { Api } from './api';
 
 // Lost connections, deadlocks, a row deleted under a request, an overloaded or restarting PostgreSQL.
@@ -22,12 +24,21 @@ export function refusalFor(error: FastifyError): Refusal {
   );
 }
 
-/** Every failure leaves as `{code, message}`. */
+/** A browser that has followed a link or sent a form. Some HTTP libraries prefer HTML too. */
+function wantsPage(request: FastifyRequest): boolean {
+  const { authorization, 'content-type': type } = request.headers;
+  return !authorization && !type?.includes('json') && request.type(['json', 'html']) === 'html';
+}
+
+/** Every failure leaves as `{code, message}`, or as a page. */
 export function answerErrors(api: Api) {
   api.setNotFoundHandler(() => refuse('not_found'));
   api.setErrorHandler((error: FastifyError, request, reply) => {
     const refusal = refusalFor(error);
     if (refusal.status >= 500 && !(error instanceof Refusal)) request.log.error(error);
-    return reply.status(refusal.status).send(refusal.toJSON());
+    reply.status(refusal.status);
+    return wantsPage(request)
+      ? sendPage(reply, errorPage(browserLocale(request), refusal))
+      : reply.send(refusal.toJSON());
   });
 }

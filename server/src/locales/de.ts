@@ -61,6 +61,11 @@ export const de: typeof en = {
     answer: 'Deine Antwort: {{standing}}',
     map: 'Karte: {{url}}',
   },
+  errorPage: {
+    title: 'Das hat nicht geklappt',
+    notFound: 'Prüfe, ob der Link vollständig ist, oder bitte um einen neuen.',
+    badRequest: 'Geh zurück, lade die Seite neu und versuch es noch einmal.',
+  },
   publicPages: {
     operator: 'Betreiber dieses Dienstes: {{name}}.',
     contact: 'Fragen und Anliegen:',

@@ -56,6 +56,11 @@ export const es: typeof en = {
     playStore: 'Disponible en Google Play',
   },
   calendarFeed: { answer: 'Tu respuesta: {{standing}}', map: 'Mapa: {{url}}' },
+  errorPage: {
+    title: 'No ha funcionado',
+    notFound: 'Comprueba que el enlace está completo o pide uno nuevo.',
+    badRequest: 'Vuelve atrás, recarga la página e inténtalo de nuevo.',
+  },
   publicPages: {
     operator: 'Responsable de este servicio: {{name}}.',
     contact: 'Preguntas y solicitudes:',

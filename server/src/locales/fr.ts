@@ -57,6 +57,11 @@ export const fr: typeof en = {
     playStore: 'Disponible sur Google Play',
   },
   calendarFeed: { answer: 'Votre réponse : {{standing}}', map: 'Carte : {{url}}' },
+  errorPage: {
+    title: 'Cela n’a pas fonctionné',
+    notFound: 'Vérifiez que le lien est complet, ou demandez-en un nouveau.',
+    badRequest: 'Revenez en arrière, rechargez la page et réessayez.',
+  },
   publicPages: {
     operator: 'Ce service est exploité par {{name}}.',
     contact: 'Questions et demandes :',

@@ -57,6 +57,11 @@ export const it: typeof en = {
     playStore: 'Disponibile su Google Play',
   },
   calendarFeed: { answer: 'La tua risposta: {{standing}}', map: 'Mappa: {{url}}' },
+  errorPage: {
+    title: 'Non ha funzionato',
+    notFound: 'Controlla che il link sia completo o chiedine uno nuovo.',
+    badRequest: 'Torna indietro, ricarica la pagina e riprova.',
+  },
   publicPages: {
     operator: 'Questo servizio è gestito da {{name}}.',
     contact: 'Domande e richieste:',

@@ -59,6 +59,11 @@ export const nl: typeof en = {
     answer: 'Je antwoord: {{standing}}',
     map: 'Kaart: {{url}}',
   },
+  errorPage: {
+    title: 'Dat is niet gelukt',
+    notFound: 'Controleer of de link compleet is, of vraag om een nieuwe.',
+    badRequest: 'Ga terug, laad de pagina opnieuw en probeer het nog eens.',
+  },
   publicPages: {
     operator: 'Deze dienst wordt aangeboden door {{name}}.',
     contact: 'Vragen en verzoeken:',

@@ -52,6 +52,11 @@ export const pt: typeof en = {
     playStore: 'Disponível no Google Play',
   },
   calendarFeed: { answer: 'Sua resposta: {{standing}}', map: 'Mapa: {{url}}' },
+  errorPage: {
+    title: 'Não deu certo',
+    notFound: 'Confira se o link está completo ou peça um novo.',
+    badRequest: 'Volte, recarregue a página e tente de novo.',
+  },
   publicPages: {
     operator: 'Este serviço é operado por {{name}}.',
     contact: 'Dúvidas e solicitações:',

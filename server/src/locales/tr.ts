@@ -54,6 +54,11 @@ export const tr: typeof en = {
     playStore: 'Google Play’den indir',
   },
   calendarFeed: { answer: 'Yanıtın: {{standing}}', map: 'Harita: {{url}}' },
+  errorPage: {
+    title: 'İşlem yapılamadı',
+    notFound: 'Bağlantının eksiksiz olduğunu kontrol et ya da yenisini iste.',
+    badRequest: 'Geri dön, sayfayı yenile ve tekrar dene.',
+  },
   publicPages: {
     operator: 'Bu hizmet {{name}} tarafından sunulur.',
     contact: 'Sorular ve talepler:',
