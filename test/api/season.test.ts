@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, describe, test } from 'node:test';
 
+import { assertRefused } from '../contract/assertRefused';
 import { setUpTeam } from '../support/people';
 import { play, scored } from '../support/results';
 import { startScratchServer } from '../support/scratchServer';
@@ -34,11 +35,6 @@ async function setUp(fields?) {
   };
 }
 
-function assertRefused({ status, body }, expectedStatus, message) {
-  assert.equal(status, expectedStatus);
-  assert.match(body.message, message);
-}
-
 describe('results', () => {
   test('a bad result gets 422 with a message, and saves nothing', async () => {
     const { ana, dev, manager, schedule, record } = await setUp();
@@ -46,20 +42,27 @@ describe('results', () => {
     const cases = [
       [
         { playerStats: [scored(ana, 2), scored(dev, 1)] },
+        'goals_exceed_score',
         /have 3 between them, but the team scored 2/,
       ],
       [
         { teamScore: 40, playerStats: [scored(dev, 31)] },
+        'invalid_input',
         /playerStats.0.goals: Must be at most 30/,
       ],
-      [{ playerStats: [scored(dev, 0, 31)] }, /assists: Must be at most 30/],
-      [{ playerStats: [scored(dev, -1)] }, /goals: Must be at least 0/],
-      [{ playerStats: [scored(dev, 1), scored(dev, 1)] }, /listed twice/],
-      [{ playerStats: [scored({ id: crypto.randomUUID() }, 1)] }, /not on the team/],
-      [{ teamScore: 1000 }, /teamScore: Must be at most 999/],
-      [{ opponentScore: 1.5 }, /opponentScore: Enter a whole number/],
+      [{ playerStats: [scored(dev, 0, 31)] }, 'invalid_input', /assists: Must be at most 30/],
+      [{ playerStats: [scored(dev, -1)] }, 'invalid_input', /goals: Must be at least 0/],
+      [{ playerStats: [scored(dev, 1), scored(dev, 1)] }, 'player_twice', /listed twice/],
+      [
+        { playerStats: [scored({ id: crypto.randomUUID() }, 1)] },
+        'unknown_player',
+        /not on the team/,
+      ],
+      [{ teamScore: 1000 }, 'invalid_input', /teamScore: Must be at most 999/],
+      [{ opponentScore: 1.5 }, 'invalid_input', /opponentScore: Enter a whole number/],
     ];
-    for (const [result, message] of cases) assertRefused(await record(match, result), 422, message);
+    for (const [result, code, message] of cases)
+      await assertRefused(record(match, result), 422, code, message);
     assert.equal((await manager.call('GET', `/matches/${match.id}`)).status, 'scheduled');
   });
 
@@ -80,8 +83,18 @@ describe('results', () => {
     const cancel = match => club.manager.send('POST', `/matches/${match.id}/cancel`);
     const calledOff = await club.schedule();
     await cancel(calledOff);
-    assertRefused(await club.record(calledOff), 409, /cancelled match takes no result/);
-    assertRefused(await cancel(await play(club, IN_MAY, [1, 0])), 409, /cannot be cancelled/);
+    await assertRefused(
+      club.record(calledOff),
+      409,
+      'match_cancelled',
+      /cancelled match takes no result/,
+    );
+    await assertRefused(
+      cancel(await play(club, IN_MAY, [1, 0])),
+      409,
+      'match_finished',
+      /cannot be cancelled/,
+    );
   });
 
   test('a queued result that names two players since merged gives the one player both rows', async () => {
@@ -128,7 +141,12 @@ describe('stats', () => {
     const { player, path } = await setUp({ timeZone: 'UTC' });
     assert.equal((await player.call('GET', `${path}/stats`)).year, new Date().getUTCFullYear());
     for (const year of ['last', '20266', '2026.5'])
-      assertRefused(await player.send('GET', `${path}/stats?year=${year}`), 422, /^year: /);
+      await assertRefused(
+        player.send('GET', `${path}/stats?year=${year}`),
+        422,
+        'invalid_input',
+        /^year: /,
+      );
   });
 });
 
@@ -152,17 +170,27 @@ describe('expenses', () => {
 
   test('a bad amount gets 422 with a message', async () => {
     const { spend } = await setUp({ currency: 'JPY' });
-    assertRefused(await spend({ amount: '1,234' }), 422, /amount: Do you mean 1234 or 1,23/);
-    assertRefused(await spend({ amount: '0' }), 422, /above 0/);
-    assertRefused(await spend({ amount: '100000.00' }), 422, /at most 99,999.99/);
-    assertRefused(await spend({ amount: '10.50' }), 422, /JPY has no cents/);
+    await assertRefused(
+      spend({ amount: '1,234' }),
+      422,
+      'invalid_input',
+      /amount: Do you mean 1234 or 1,23/,
+    );
+    await assertRefused(spend({ amount: '0' }), 422, 'invalid_input', /above 0/);
+    await assertRefused(spend({ amount: '100000.00' }), 422, 'invalid_input', /at most 99,999.99/);
+    await assertRefused(
+      spend({ amount: '10.50' }),
+      422,
+      'whole_amounts_only',
+      /^amount: JPY has no cents/,
+    );
   });
 
   test('the currency can change only while there are no expenses', async () => {
     const { manager, path, spend } = await setUp();
     const toEuros = () => manager.send('PATCH', path, { currency: 'EUR' });
     const { body: expense } = await spend();
-    assertRefused(await toEuros(), 409, /currency cannot change/);
+    await assertRefused(toEuros(), 409, 'currency_in_use', /currency cannot change/);
     await manager.call('DELETE', `${path}/expenses/${expense.id}`);
     await toEuros();
     assert.equal((await spend()).body.currency, 'EUR');
@@ -184,7 +212,12 @@ describe('expenses', () => {
     const { body } = await spend({ splitAmong: [ana.id, dev.id, typed.id] });
     const expense = `${path}/expenses/${body.id}`;
     const payment = { membershipId: typed.id, paid: true };
-    assertRefused(await player.send('PUT', `${expense}/payment`, payment), 403, /Only a manager/);
+    await assertRefused(
+      player.send('PUT', `${expense}/payment`, payment),
+      403,
+      'managers_only',
+      /Only a manager/,
+    );
     await manager.call('PUT', `${expense}/payment`, payment);
     await manager.call('PATCH', expense, { amount: '36' });
     await mergeIntoDev(typed);

@@ -19,7 +19,7 @@ export const email = line(1, 254)
   .toLowerCase()
   .refine(address => z.regexes.email.test(address), problem('email'));
 
-export const password = z.string().min(8).max(128);
+const password = z.string().min(8).max(128);
 
 const locale = line(2, 35)
   .overwrite(tag => tag.replaceAll('_', '-'))

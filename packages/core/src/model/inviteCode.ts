@@ -1,6 +1,6 @@
 import { line } from './fields';
 
-export const INVITE_CODE_LENGTH = 6;
+const INVITE_CODE_LENGTH = 6;
 
 // Without 0/O, 1/I/L, 2/Z, 5/S and 8/B, which people misread.
 const ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';

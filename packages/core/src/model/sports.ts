@@ -9,7 +9,7 @@ export const SPORTS = [
 export type Sport = (typeof SPORTS)[number];
 
 /** What is counted. Wording takes it as its i18next `context`. */
-export type ScoreUnit = 'goals' | 'points' | 'sets';
+type ScoreUnit = 'goals' | 'points' | 'sets';
 
 export type PitchArt = 'soccer' | 'basketball' | 'volleyball' | 'hall' | 'plain';
 

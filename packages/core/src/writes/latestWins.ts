@@ -1,7 +1,7 @@
 import { refuse } from '../refusal';
 
 /** When each field was last written. Only the server keeps these: on a phone, its own write wins. */
-export type Stamps = Partial<Record<string, string>>;
+type Stamps = Partial<Record<string, string>>;
 
 function stampsOf(row: object): Stamps {
   return (row as { stamps?: Stamps }).stamps ?? {};

@@ -26,7 +26,7 @@ export type Actor = Pick<Membership, 'id' | 'role'>;
 /** `id` is the row that the write creates or changes. */
 export type Target<Body> = { id: string; body: Body };
 
-export type Attempt<Body> = Target<Body> & { actor: Actor; now: string; updatedAt: string };
+type Attempt<Body> = Target<Body> & { actor: Actor; now: string; updatedAt: string };
 
 export type Applied<Reply> = {
   patch: TeamPatch;
