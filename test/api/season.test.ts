@@ -229,3 +229,33 @@ describe('expenses', () => {
     );
   });
 });
+
+describe('kick-offs', () => {
+  test('may leave out the seconds, and are checked for their year in UTC', async () => {
+    const { manager, path, schedule } = await setUp();
+    assert.equal(
+      (await schedule({ startsAt: '2030-01-01T20:00+01:00' })).startsAt,
+      '2030-01-01T19:00:00.000Z',
+    );
+    const early = { opponent: 'Rovers', startsAt: '1900-01-01T00:00:00+14:00' };
+    await assertRefused(
+      manager.send('POST', `${path}/matches`, early),
+      422,
+      'invalid_input',
+      /^startsAt: Check the year/,
+    );
+  });
+
+  test('stay readable when a series is moved past the last year that can be typed', async () => {
+    const { manager, path, schedule } = await setUp();
+    const seriesId = crypto.randomUUID();
+    const first = await schedule({ seriesId, startsAt: '2030-01-01T20:00:00Z' });
+    await schedule({ seriesId, startsAt: '2030-01-08T20:00:00Z' });
+    await manager.call('PATCH', `/matches/${first.id}`, {
+      startsAt: '2199-12-31T20:00:00Z',
+      scope: 'following',
+    });
+    const { items } = await manager.call('GET', `${path}/matches`);
+    assert.equal(items[1].startsAt, '2200-01-07T20:00:00.000Z');
+  });
+});

@@ -16,10 +16,13 @@ const storableText = z.string().refine(isStorable, problem('unreadable'));
 
 export const id = z.guid().toLowerCase();
 
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
-  .refine(isPlausibleYear, problem('year'))
-  .overwrite(value => new Date(value).toISOString());
+export const instant = z
+  .string()
+  // ISO 8601 lets the seconds be left out.
+  .overwrite(value => value.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({ offset: true, abort: true }))
+  .overwrite(value => new Date(value).toISOString())
+  .refine(isPlausibleYear, problem('year'));
 
 export const plainDate = z.iso.date({ abort: true }).refine(isPlausibleYear, problem('year'));
 

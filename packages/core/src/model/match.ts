@@ -32,6 +32,8 @@ export const matchRow = matchFields.extend({
   id: z.string(),
   teamId: z.string(),
   seriesId: z.string().nullable(),
+  // Unbounded, as a series follows its first match to wherever that is moved.
+  startsAt: z.iso.datetime(),
   status: z.enum(['scheduled', 'finished', 'cancelled']),
   teamScore: z.int().nullable(),
   opponentScore: z.int().nullable(),

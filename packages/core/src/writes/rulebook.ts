@@ -106,6 +106,12 @@ export function applyWrite(
   if (rule.role === 'manager' && actor.role !== 'manager') refuse('managers_only');
   const existing = rule.creates && state[rule.creates][write.id];
   if (existing) return repeatCreate(existing, write);
+  // A deletion names only an id, so no two rows of a team may share one.
+  if (
+    rule.creates &&
+    [state.memberships, state.matches, state.expenses].some(rows => write.id in rows)
+  )
+    refuse('id_taken');
   // A clock that runs ahead must not win against everything written after it.
   const updatedAt = write.updatedAt && write.updatedAt < now ? write.updatedAt : now;
   return rule.apply(state, { id: write.id, body: write.body, actor, now, updatedAt });
