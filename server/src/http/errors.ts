@@ -12,7 +12,7 @@ const PASSING_FAULT = /^(ECONN|EPIPE|ETIMEDOUT|08|23503|40|53|57)/;
 const LOST_CONNECTION =
   /Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
-export function refusalFor(error: FastifyError): Refusal {
+function refusalFor(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500, code = '', message } = error as FastifyError;
   if (statusCode === 413) return new Refusal('body_too_large');
