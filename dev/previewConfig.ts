@@ -13,12 +13,22 @@ const moduleTypes = { '.js': 'jsx' } as const;
 const SERVER_PATHS =
   '^/(auth|account|teams|matches|media|answer|calendar|unsubscribe|privacy|terms|delete-account|health|ready|openapi\\.json)([/?]|$)';
 
-type Preview = { port?: number; apiUrl?: string; mode?: 'development' | 'production' | 'fake' };
+type Preview = {
+  host?: string;
+  port?: number;
+  apiUrl?: string;
+  mode?: 'development' | 'production' | 'fake';
+};
 
 /** Vite's settings for the app in a browser, at the same address as its server. */
-export function previewConfig({ port, apiUrl, mode = 'development' }: Preview): InlineConfig {
+export function previewConfig({
+  host = '127.0.0.1',
+  port,
+  apiUrl,
+  mode = 'development',
+}: Preview): InlineConfig {
   const serving = {
-    host: '127.0.0.1',
+    host,
     port,
     strictPort: true,
     proxy: apiUrl ? { [SERVER_PATHS]: apiUrl } : undefined,

@@ -8,6 +8,9 @@ import { previewConfig } from './previewConfig';
 import { startDevServer } from './server/devServer';
 import { serveInboxPage } from './server/inboxPage';
 
+// A real iPhone needs this machine's address on the network.
+const host = process.env.DEV_HOST || '127.0.0.1';
+
 const freePort = (port: number) => getPort({ port, host: '127.0.0.1' });
 
 try {
@@ -16,13 +19,13 @@ try {
     await freePort(5173),
     await freePort(8025),
   ];
-  const appUrl = `http://127.0.0.1:${appPort}`;
+  const appUrl = `http://${host}:${appPort}`;
   const server = await startDevServer('turnout_dev', {
     environment: { PUBLIC_URL: appUrl, PORT: String(apiPort) },
   });
   await seedDemo(createHttpBackend(server.url));
   serveInboxPage(server.inbox, inboxPort);
-  await (await createServer(previewConfig({ port: appPort, apiUrl: server.url }))).listen();
+  await (await createServer(previewConfig({ host, port: appPort, apiUrl: server.url }))).listen();
 
   console.log(
     `App      ${appUrl}\nAPI      ${server.url}\nMail     http://127.0.0.1:${inboxPort}\n\n${describeLogins()}`,

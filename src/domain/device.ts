@@ -13,7 +13,7 @@ export type KeyValueStore = {
   getAllKeys(): Promise<string[]>;
 };
 
-export type StoredTokens = TokenPair & { userId: string };
+type StoredTokens = TokenPair & { userId: string };
 
 export type TokenVault = {
   read(): Promise<StoredTokens | null>;
@@ -40,7 +40,7 @@ export type Sharing = {
   shareTextFile(file: { text: string; name: string; type: string }): Promise<void>;
 };
 
-export type PixelSize = { width: number; height: number };
+type PixelSize = { width: number; height: number };
 
 /** Draws a view as a PNG of exactly this size, and gives its address. */
 export type CaptureView = (view: ComponentRef<typeof View>, size: PixelSize) => Promise<string>;

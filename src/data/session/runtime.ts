@@ -64,14 +64,17 @@ export async function startRuntime(services: Services) {
     /** Changes together with `preferences.user`. */
     currentSession: () => session,
 
-    signIn: ({ user, accessToken, refreshToken }: SignIn) =>
-      inTurn(async () => {
-        await device.vault.write({ userId: user.id, accessToken, refreshToken });
+    async signIn({ user, accessToken, refreshToken }: SignIn) {
+      if (session?.userId !== user.id) await endSession('cache');
+      await inTurn(async () => {
+        // Closed first, or a refresh of its own could overwrite the new tokens.
         await session?.close();
+        await device.vault.write({ userId: user.id, accessToken, refreshToken });
         session = await openSession(user.id, surroundings);
         deviceStore.dispatch(preferencesChanged({ user }));
         await persistor.flush();
-      }),
+      });
+    },
 
     /** Forgets the user on this phone, their outbox included. */
     signOut: () => endSession(''),

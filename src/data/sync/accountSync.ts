@@ -1,7 +1,7 @@
 import type { User } from '@turnout/core/model/account';
 import type { ListedTeam } from '@turnout/core/sync/changes';
 
-import type { ApiClient } from '../api/apiClient';
+import { finalRefusalOf, type ApiClient } from '../api/apiClient';
 import { preferencesChanged, type DeviceStore } from '../store/deviceStore';
 import { memorised } from '../store/memory';
 import type { UserStore } from '../store/userStore';
@@ -16,7 +16,13 @@ export function createAccountSync(
 ) {
   async function syncUser() {
     const edits = store.getState().memory.accountEdits;
-    const user = await api.call<User>(edits ? 'PATCH' : 'GET', '/account', edits);
+    const read = () => api.call<User>('GET', '/account');
+    // Edits that are refused for good give way to what the server has.
+    const send = () =>
+      api
+        .call<User>('PATCH', '/account', edits)
+        .catch(error => (finalRefusalOf(error) ? read() : Promise.reject(error)));
+    const user = await (edits ? send() : read());
     const known = deviceStore.getState().preferences.user;
     if (known?.id === user.id && JSON.stringify(known) !== JSON.stringify(user))
       deviceStore.dispatch(preferencesChanged({ user }));

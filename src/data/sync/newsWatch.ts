@@ -74,6 +74,10 @@ export function watchNews(store: UserStore, clock: Clock, onNews: (news: TeamBul
   return store.subscribe(() => {
     const earlier = last;
     last = read();
-    if (last.replicas !== earlier.replicas) takeIn(earlier.teams, last.teams);
+    if (last.replicas === earlier.replicas) return;
+    // What a restored backup lacks was not cancelled.
+    const isSameEpoch = ({ team: { id } }: TeamState) =>
+      earlier.replicas[id]?.epoch === last.replicas[id]?.epoch;
+    takeIn(earlier.teams.filter(isSameEpoch), last.teams);
   });
 }

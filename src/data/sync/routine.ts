@@ -44,8 +44,10 @@ export function createRoutine(
 
   return {
     wake,
-    start() {
+    /** Starts, giving up the run that is under way. */
+    restart() {
       isStarted = true;
+      running?.abort();
       wake();
     },
     stop() {

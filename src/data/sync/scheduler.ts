@@ -14,7 +14,7 @@ type Parts = {
   deviceStore: DeviceStore;
   store: UserStore;
   pull: Pull;
-  sendOutbox(): Promise<void>;
+  sendOutbox(signal: AbortSignal): Promise<void>;
   syncAccount(): Promise<void>;
 };
 
@@ -40,15 +40,10 @@ export function startSyncing({
     { restMs: 0, longestBackoffMs: POLL_WAIT_SECONDS * SECOND },
   );
   const routines = [sending, account, polling];
-  const wakeAll = () => routines.forEach(routine => routine.wake());
-
-  function restartPolling() {
-    polling.stop();
-    polling.start();
-  }
 
   const stops = [
-    connectivity.onReconnect(wakeAll),
+    // A request that left on the earlier network would hang until it timed out.
+    connectivity.onReconnect(() => routines.forEach(routine => routine.restart())),
     watch(
       deviceStore,
       state => state.isOffline,
@@ -60,9 +55,9 @@ export function startSyncing({
       state => state.memory.accountEdits,
       edits => edits && account.wake(),
     ),
-    watch(store, openTeamId, restartPolling),
+    watch(store, openTeamId, polling.restart),
     ...routines.map(routine => routine.stop),
   ];
-  routines.forEach(routine => routine.start());
+  routines.forEach(routine => routine.restart());
   return () => stops.forEach(stop => stop());
 }

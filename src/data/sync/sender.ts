@@ -25,10 +25,10 @@ export function createSender(api: ApiClient, store: UserStore, outbox: Outbox) {
       store.dispatch(outboxChanged({ isStalled }));
   }
 
-  async function send(write: QueuedWrite) {
+  async function send(write: QueuedWrite, signal?: AbortSignal) {
     const slow = setTimeout(() => setStalled(true), SLOW_MS);
     try {
-      const { headers } = await api.send(requestOf(write));
+      const { headers } = await api.send({ ...requestOf(write), signal });
       const overtaken = headers[HEADERS.overtaken];
       await outbox.accept(
         write,
@@ -45,10 +45,10 @@ export function createSender(api: ApiClient, store: UserStore, outbox: Outbox) {
     }
   }
 
-  return () =>
+  return (signal?: AbortSignal) =>
     inTurn(async () => {
       if (store.getState().outbox.isUnreadable) await outbox.read();
-      for (let write = nextWrite(); write; write = nextWrite()) await send(write);
+      for (let write = nextWrite(); write; write = nextWrite()) await send(write, signal);
       setStalled(false);
     });
 }

@@ -32,8 +32,11 @@ export function managesTeam(member: Pick<Membership, 'role' | 'active' | 'userId
   return member.role === 'manager' && member.active && member.userId !== null;
 }
 
+// On Android, each `localeCompare` would build a collator of its own.
+const collator = new Intl.Collator();
+
 export function byPlayerName(a: { playerName: string }, b: { playerName: string }): number {
-  return a.playerName.localeCompare(b.playerName);
+  return collator.compare(a.playerName, b.playerName);
 }
 
 /** The active members, by name. */

@@ -1,4 +1,4 @@
-import { getTimezoneOffset } from 'date-fns-tz';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 import { remembered } from '../remembered';
 import { DAY, millisecondsBetween, shift } from './instants';
@@ -6,11 +6,20 @@ import { DAY, millisecondsBetween, shift } from './instants';
 /** What a calendar and a clock on the wall show: `2027-03-18` and `20:00`. */
 export type WallTime = { date: string; time: string };
 
+const FORMER_NAMES = new Map([
+  ['Europe/Kyiv', 'Europe/Kiev'],
+  ['Asia/Kolkata', 'Asia/Calcutta'],
+  ['America/Nuuk', 'America/Godthab'],
+]);
+
+/** Some phones know a renamed zone only by its former name, which works everywhere. */
+export const portableZone = (name: string) => FORMER_NAMES.get(name) ?? name;
+
 // date-fns-tz reads wall times through the machine's own zone, and is an hour off inside its gaps.
 const wallFormat = remembered(
   (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: portableZone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',
@@ -49,7 +58,7 @@ export function yearOf(date: string): number {
 export function instantOf({ date, time }: WallTime, timeZone: string): string {
   const asUtc = `${date}T${time}:00.000Z`;
   const withOffsetAt = (days: number) =>
-    shift(asUtc, -getTimezoneOffset(timeZone, new Date(shift(asUtc, days * DAY))));
+    shift(asUtc, -getTimezoneOffset(portableZone(timeZone), new Date(shift(asUtc, days * DAY))));
   const [before, after] = [withOffsetAt(-2), withOffsetAt(2)];
   if (before === after) return before;
   return [before, after].find(candidate => wallTimeOf(candidate, timeZone).time === time) ?? before;

@@ -1,5 +1,6 @@
 import { decimalsOf } from '../money/cents';
 import { remembered } from '../remembered';
+import { portableZone } from '../time/zone';
 
 const STYLES = {
   time: { timeStyle: 'short' },
@@ -18,14 +19,15 @@ type Style = keyof typeof STYLES;
 /** `hour12` left out follows the locale. */
 export type Reader = { locale: string; timeZone: string; hour12?: boolean };
 
+// Hermes ignores `hourCycle` beside `timeStyle`.
+const TWELVE_HOURS = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' } as const;
+const TWENTY_FOUR_HOURS = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' } as const;
+
 const dateFormat = remembered(
   (style: Style, locale: string, timeZone: string, hour12?: boolean) => {
-    const hourCycle = hour12 ? 'h12' : 'h23';
-    return new Intl.DateTimeFormat(locale, {
-      ...STYLES[style],
-      timeZone,
-      ...(hour12 !== undefined && { hourCycle }),
-    });
+    const chosenClock = hour12 ? TWELVE_HOURS : TWENTY_FOUR_HOURS;
+    const fields = style === 'time' && hour12 !== undefined ? chosenClock : STYLES[style];
+    return new Intl.DateTimeFormat(locale, { ...fields, timeZone: portableZone(timeZone) });
   },
 );
 

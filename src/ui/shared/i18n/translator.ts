@@ -4,7 +4,14 @@ import 'intl-pluralrules';
 import type { Language } from '@turnout/core/wording/languages';
 import { createTranslator } from '@turnout/core/wording/translator';
 
+import { de } from './locales/de';
 import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { it } from './locales/it';
+import { nl } from './locales/nl';
+import { pt } from './locales/pt';
+import { tr } from './locales/tr';
 
 type AppWording = typeof en;
 
@@ -12,4 +19,5 @@ declare module 'i18next' {
   interface ResourceNamespaceMap extends AppWording {}
 }
 
-export const createAppTranslator = (language: Language) => createTranslator({ en }, language);
+export const createAppTranslator = (language: Language) =>
+  createTranslator({ de, en, es, fr, it, nl, pt, tr }, language);

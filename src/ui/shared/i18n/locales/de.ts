@@ -504,7 +504,8 @@ export const de: typeof en = {
     delete: {
       action: 'Spiel löschen',
       title: 'Dieses Spiel löschen?',
-      message: 'Antworten und Ergebnis werden endgültig mitgelöscht. Niemand wird informiert.',
+      message:
+        'Antworten und Ergebnis werden endgültig mitgelöscht. Steht das Spiel noch bevor und gibt es Antworten, erfährt das Team von der Absage.',
     },
     editor: {
       newTitle: 'Neues Spiel',

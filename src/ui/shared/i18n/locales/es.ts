@@ -497,7 +497,8 @@ export const es: typeof en = {
     delete: {
       action: 'Eliminar partido',
       title: '¿Eliminar este partido?',
-      message: 'Las respuestas y el resultado se borran para siempre, y no se avisa a nadie.',
+      message:
+        'Las respuestas y el resultado se borran para siempre. Si aún no se ha jugado y tiene respuestas, se avisa al equipo de la cancelación.',
     },
     editor: {
       newTitle: 'Nuevo partido',

@@ -505,7 +505,7 @@ export const fr: typeof en = {
       action: 'Supprimer le match',
       title: 'Supprimer ce match ?',
       message:
-        'Ses réponses et son résultat seront définitivement supprimés, et personne ne sera prévenu.',
+        'Ses réponses et son résultat seront définitivement supprimés. S’il est à venir et a des réponses, l’équipe sera prévenue de son annulation.',
     },
     editor: {
       newTitle: 'Nouveau match',

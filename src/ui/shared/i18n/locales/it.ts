@@ -501,7 +501,8 @@ export const it: typeof en = {
     delete: {
       action: 'Elimina partita',
       title: 'Eliminare questa partita?',
-      message: 'Risposte e risultato spariscono per sempre e nessuno viene avvisato.',
+      message:
+        'Risposte e risultato spariscono per sempre. Se la partita è ancora da giocare e ha risposte, la squadra viene avvisata dell’annullamento.',
     },
     editor: {
       newTitle: 'Nuova partita',

@@ -498,7 +498,8 @@ export const nl: typeof en = {
     delete: {
       action: 'Wedstrijd verwijderen',
       title: 'Deze wedstrijd verwijderen?',
-      message: 'De antwoorden en de uitslag verdwijnen voorgoed, en niemand krijgt bericht.',
+      message:
+        'De antwoorden en de uitslag verdwijnen voorgoed. Moet de wedstrijd nog komen en zijn er antwoorden, dan hoort het team dat hij is afgelast.',
     },
     editor: {
       newTitle: 'Nieuwe wedstrijd',

@@ -491,7 +491,8 @@ export const pt: typeof en = {
     delete: {
       action: 'Excluir jogo',
       title: 'Excluir este jogo?',
-      message: 'As respostas e o resultado são apagados de vez, e ninguém é avisado.',
+      message:
+        'As respostas e o resultado são apagados de vez. Se o jogo ainda vai acontecer e tem respostas, o time é avisado do cancelamento.',
     },
     editor: {
       newTitle: 'Novo jogo',

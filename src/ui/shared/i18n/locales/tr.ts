@@ -491,7 +491,8 @@ export const tr: typeof en = {
     delete: {
       action: 'Maçı sil',
       title: 'Bu maç silinsin mi?',
-      message: 'Yanıtları ve sonucu da kalıcı olarak silinir, kimseye haber verilmez.',
+      message:
+        'Yanıtları ve sonucu da kalıcı olarak silinir. Maç henüz oynanmadıysa ve yanıt varsa, takıma iptal edildiği bildirilir.',
     },
     editor: {
       newTitle: 'Yeni maç',

@@ -71,7 +71,8 @@ export const matches = {
   delete: {
     action: 'Delete match',
     title: 'Delete this match?',
-    message: 'Its answers and result go with it for good, and nobody is told.',
+    message:
+      'Its answers and result go for good. If it is still to come and has answers, the team is told it is cancelled.',
   },
   editor: {
     newTitle: 'New match',
