@@ -1,14 +1,7 @@
 import { createTranslator } from '@turnout/core/wording/translator';
 
 import { de } from './locales/de';
-import { de } from './locales/de';
 import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { it } from './locales/it';
-import { nl } from './locales/nl';
-import { pt } from './locales/pt';
-import { tr } from './locales/tr';
 import { es } from './locales/es';
 import { fr } from './locales/fr';
 import { it } from './locales/it';

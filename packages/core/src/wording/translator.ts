@@ -2,14 +2,7 @@ import { createInstance, type i18n, type ResourceLanguage } from 'i18next';
 
 import type { Language } from './languages';
 import { de } from './locales/de';
-import { de } from './locales/de';
 import { en } from './locales/en';
-import { es } from './locales/es';
-import { fr } from './locales/fr';
-import { it } from './locales/it';
-import { nl } from './locales/nl';
-import { pt } from './locales/pt';
-import { tr } from './locales/tr';
 import { es } from './locales/es';
 import { fr } from './locales/fr';
 import { it } from './locales/it';
