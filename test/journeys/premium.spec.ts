@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { button, expect, openTab, setSwitches, test, text } from '../support/journey';
+import { button, openTab, setSwitches, takeSharedFile, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
-import { openPremium, takeSharedFile } from '../support/premiumSteps';
+import { openPremium } from '../support/premiumSteps';
 
 const banner = page => page.getByRole('complementary', { name: 'Advertisement' });
 

@@ -1,9 +1,9 @@
 import { cp } from 'node:fs/promises';
 
-import { button, expect, test, text } from '../support/journey';
+import { button, takeSharedFile, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { makePremium } from '../support/premium';
-import { openPremium, openReports, takeSharedFile } from '../support/premiumSteps';
+import { openPremium, openReports } from '../support/premiumSteps';
 import { shoot } from '../support/screenshots';
 
 const CATEGORIES = ['field', 'referee', 'equipment', 'other'];
