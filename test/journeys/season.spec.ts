@@ -3,6 +3,7 @@ import {
   field,
   group,
   openTab,
+  radio,
   setSwitches,
   takeSharedText,
   test,
@@ -126,7 +127,7 @@ test("acceptance 6: a year's stats count that year's matches and goals", async (
   const scorers = page.getByRole('list', { name: 'Top scorers' }).getByRole('listitem');
   async function selectYear(year) {
     await button(page, /^Year/).click();
-    await button(page, year).click();
+    await radio(page, year).click();
   }
 
   await openTab(page, 'Stats');

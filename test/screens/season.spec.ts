@@ -1,4 +1,4 @@
-import { button, expect, field, openTab, test, text } from '../support/journey';
+import { button, field, openTab, radio, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { confirmFor } from '../support/results';
 import { demoPerson, shoot } from '../support/screenshots';
@@ -12,7 +12,7 @@ test('stats and history of a season', async ({ server, openPhone }) => {
     await openTab(page, 'Stats');
     // Early in a year, the one before makes the fuller picture.
     await button(page, /^Year/).click();
-    await button(page, inDays(-25).slice(0, 4)).click();
+    await radio(page, inDays(-25).slice(0, 4)).click();
     await shoot(page, `stats-${team.sport}`);
     await button(page, /^History/).scrollIntoViewIfNeeded();
     await shoot(page, `stats-${team.sport}-turnout`);

@@ -1,4 +1,5 @@
 import { useSession } from '@ui/shared/hooks/useSession';
+import { watchAppState } from '@ui/shared/hooks/watchAppState';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
@@ -7,12 +8,11 @@ export function useSyncWhileVisible() {
   useEffect(() => {
     setVisible(AppState.currentState !== 'background');
     // iOS is "inactive" for a moment under any system dialog, which is no reason to stop.
-    const subscription = AppState.addEventListener(
-      'change',
+    const stopWatching = watchAppState(
       state => state !== 'inactive' && setVisible(state === 'active'),
     );
     return () => {
-      subscription.remove();
+      stopWatching();
       setVisible(false);
     };
   }, [setVisible]);

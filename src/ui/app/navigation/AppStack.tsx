@@ -30,7 +30,7 @@ import { TeamSettingsScreen } from '@ui/features/teams/screens/TeamSettingsScree
 import { useOpenTeamId } from '@ui/shared/hooks/useTeam';
 import type { Routes } from '@ui/shared/navigation/routes';
 
-import { TeamTabs } from './TeamTabs';
+import { OpenTeamTabs } from './OpenTeamTabs';
 
 // Metro inlines imports, so with `getComponent` a screen's code first runs when it is opened.
 const { Navigator, Group, Screen } = createNativeStackNavigator<Routes>();
@@ -56,7 +56,7 @@ export function SignedInStack() {
       <Group navigationKey={teamId ?? 'none'}>
         {teamId ? (
           <>
-            <Screen name="Tabs" component={TeamTabs} />
+            <Screen name="Tabs" component={OpenTeamTabs} />
             <Screen name="Match" getComponent={() => MatchScreen} />
             <Screen name="MatchEditor" getComponent={() => MatchEditorScreen} />
             <Screen name="RecordResult" getComponent={() => RecordResultScreen} />

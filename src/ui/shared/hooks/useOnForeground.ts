@@ -1,12 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+
+import { watchAppState } from './watchAppState';
 
 export function useOnForeground(listener: () => void) {
-  useEffect(() => {
-    const subscription = AppState.addEventListener(
-      'change',
-      state => state === 'active' && listener(),
-    );
-    return () => subscription.remove();
-  }, [listener]);
+  useEffect(() => watchAppState(state => state === 'active' && listener()), [listener]);
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components/Button';
 import type { Option } from '../components/choice';
-import type { IconName } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { Row } from '../components/Row';
 import { RowGroup } from '../components/RowGroup';
 import { Text } from '../components/Text';
@@ -16,6 +16,8 @@ type Choice<Value> = Option<Value> & {
   detail?: string;
   icon?: IconName;
   leading?: ReactNode;
+  /** Makes it one of a set of radio buttons. */
+  isChosen?: boolean;
   isDestructive?: boolean;
 };
 
@@ -57,6 +59,25 @@ function ConfirmButtons({
   );
 }
 
+function ChoiceLine({
+  value,
+  label,
+  isChosen,
+  answer,
+  ...row
+}: Choice<unknown> & { answer: Answer }) {
+  return (
+    <Row
+      role={isChosen === undefined ? 'button' : 'radio'}
+      aria-checked={isChosen}
+      title={label}
+      trailing={isChosen ? <Icon name="check" tone="accent" /> : null}
+      onPress={() => answer(value)}
+      {...row}
+    />
+  );
+}
+
 function dialogsOver(show: (question: Question) => void): Dialogs {
   const ask = <Value,>({ title, message }: Wording, controls: Question['controls']) =>
     new Promise<Value | undefined>(resolve =>
@@ -70,14 +91,8 @@ function dialogsOver(show: (question: Question) => void): Dialogs {
         <RowGroup>
           {question.choices
             .filter(choice => choice !== false)
-            .map(({ value, label, ...row }, index) => (
-              <Row
-                key={index}
-                title={label}
-                trailing={null}
-                onPress={() => answer(value)}
-                {...row}
-              />
+            .map((choice, index) => (
+              <ChoiceLine key={index} {...choice} answer={answer} />
             ))}
         </RowGroup>
       )),

@@ -1,9 +1,9 @@
-import { BoundText } from '@ui/shared/forms/Bound';
+import { BoundText, type BoundTextProps } from '@ui/shared/forms/Bound';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 export function EmailField<Values extends FieldValues, Output>(
-  field: Omit<Parameters<typeof BoundText<Values, Output>>[0], 'label'>,
+  field: Omit<BoundTextProps<Values, Output>, 'label'>,
 ) {
   const { t } = useTranslation('auth');
   return (

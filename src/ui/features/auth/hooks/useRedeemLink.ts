@@ -6,11 +6,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useRedeemMail, type LastStep } from './useRedeemMail';
 
 type State =
-  | { status: 'asking'; email: string }
-  | { status: 'redeeming' }
-  | { status: 'spent' }
-  | { status: 'failed'; reason: string }
-  | { status: 'accepted'; lastStep: LastStep };
+  | { kind: 'asking'; email: string }
+  | { kind: 'redeeming' }
+  | { kind: 'spent' }
+  | { kind: 'failed'; reason: string }
+  | { kind: 'accepted'; lastStep: LastStep };
 
 /** Spends a link at once, unless someone is signed in, who is asked first. */
 export function useRedeemLink(token: string) {
@@ -18,22 +18,22 @@ export function useRedeemLink(token: string) {
   const errorText = useErrorText();
   const { redeem, lastStep } = useRedeemMail();
   const [progress, setProgress] = useState<State>(
-    user ? { status: 'asking', email: user.email } : { status: 'redeeming' },
+    user ? { kind: 'asking', email: user.email } : { kind: 'redeeming' },
   );
 
   const spend = useEffectEvent(() =>
     redeem({ token }).catch(error =>
       setProgress(
         failureOf(error)?.code === 'code_invalid'
-          ? { status: 'spent' }
-          : { status: 'failed', reason: errorText(error) },
+          ? { kind: 'spent' }
+          : { kind: 'failed', reason: errorText(error) },
       ),
     ),
   );
   useEffect(() => {
-    if (progress.status === 'redeeming') void spend();
-  }, [progress.status]);
+    if (progress.kind === 'redeeming') void spend();
+  }, [progress.kind]);
 
-  const state: State = lastStep ? { status: 'accepted', lastStep } : progress;
-  return { state, start: () => setProgress({ status: 'redeeming' }) };
+  const state: State = lastStep ? { kind: 'accepted', lastStep } : progress;
+  return { state, start: () => setProgress({ kind: 'redeeming' }) };
 }

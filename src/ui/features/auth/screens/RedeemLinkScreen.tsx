@@ -18,10 +18,10 @@ function RedeemLink({ route, navigation }: ScreenProps<'RedeemLink'>) {
       passwordResetFor ? { email: passwordResetFor, isPasswordForgotten: true } : {},
     );
 
-  if (state.status === 'accepted') return <LastStepForm {...state.lastStep} />;
+  if (state.kind === 'accepted') return <LastStepForm {...state.lastStep} />;
   return (
     <Screen title={t('signIn')}>
-      {state.status === 'asking' && (
+      {state.kind === 'asking' && (
         <EmptyState
           icon="account-switch-outline"
           title={t('link.switchTitle')}
@@ -31,10 +31,10 @@ function RedeemLink({ route, navigation }: ScreenProps<'RedeemLink'>) {
           <Button kind="secondary" label={t('common:cancel')} onPress={navigation.goBack} />
         </EmptyState>
       )}
-      {state.status === 'redeeming' && (
+      {state.kind === 'redeeming' && (
         <EmptyState icon="email-check-outline" title={t('link.redeeming')} />
       )}
-      {state.status === 'spent' && (
+      {state.kind === 'spent' && (
         <EmptyState
           icon="link-variant-off"
           title={t('link.spentTitle')}
@@ -43,7 +43,7 @@ function RedeemLink({ route, navigation }: ScreenProps<'RedeemLink'>) {
           <Button label={t('link.askAgain')} onPress={askAgain} />
         </EmptyState>
       )}
-      {state.status === 'failed' && (
+      {state.kind === 'failed' && (
         <EmptyState icon="alert-circle-outline" title={t('link.failed')} message={state.reason}>
           <Button label={t('common:tryAgain')} onPress={start} />
         </EmptyState>

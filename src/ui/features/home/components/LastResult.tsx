@@ -4,7 +4,7 @@ import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
 import { Touchable } from '@ui/shared/components/Touchable';
 import { useTable, useTeam } from '@ui/shared/hooks/useTeam';
-import { scoreText } from '@ui/shared/match/scoreText';
+import { scorelineOf } from '@ui/shared/match/scorelineOf';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { FormBadges } from '@ui/shared/team/FormBadges';
 import { useMemo } from 'react';
@@ -20,7 +20,7 @@ export function LastResult() {
   const [last] = finished;
   if (!last) return null;
 
-  const score = scoreText(last);
+  const score = scorelineOf(last);
   return (
     <Touchable onPress={() => navigate('Match', { matchId: last.id })}>
       <Card>

@@ -21,7 +21,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-function TeamChoices({ onChosen }: { onChosen(): void }) {
+function SwitcherSheet({ onChosen }: { onChosen(): void }) {
   const { t } = useTranslation(['home', 'terms']);
   const { navigate } = useNavigator();
   const reader = useLocale();
@@ -96,7 +96,7 @@ export function TeamSwitcher() {
         <Icon name="chevron-down" tone="secondary" />
       </Touchable>
       <Sheet title={t('switcher.title')} isOpen={isOpen} onClose={close}>
-        <TeamChoices onChosen={close} />
+        <SwitcherSheet onChosen={close} />
       </Sheet>
     </>
   );

@@ -1,13 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { countdownParts, millisecondsToNextTick } from '@turnout/core/schedule/countdown';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
+import { watchAppState } from '@ui/shared/hooks/watchAppState';
 import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-function watchAppState(listener: () => void) {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
 
 /** The time left. Only the caller renders each second, and only while its screen is in front. */
 export function useCountdown(startsAt: string) {

@@ -1,20 +1,22 @@
 import type { ImportedMatch } from '@turnout/core/imports/preview';
 import { outcomeOf } from '@turnout/core/model/match';
+import { CheckRow } from '@ui/shared/components/CheckRow';
 import { Row } from '@ui/shared/components/Row';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { useFormats } from '@ui/shared/i18n/useFormats';
+import { scorelineOf } from '@ui/shared/match/scorelineOf';
 import { OutcomeBadge } from '@ui/shared/team/OutcomeBadge';
 import { useTranslation } from 'react-i18next';
 
 import type { Decision } from '../plan';
-import { Tick } from './Tick';
 
 function Result({ teamScore, opponentScore }: ImportedMatch) {
   if (teamScore === undefined || opponentScore === undefined) return null;
   return (
     <Stack gap="xs" align="center">
-      <Text variant="row">{`${teamScore}–${opponentScore}`}</Text>
+      <Text variant="row">{scorelineOf({ teamScore, opponentScore })}</Text>
       <OutcomeBadge outcome={outcomeOf({ teamScore, opponentScore })} />
     </Stack>
   );
@@ -32,15 +34,13 @@ export function FixtureRow({ match, decision, onDecide }: FixtureRowProps) {
   const formats = useFormats();
   const { opponent, startsAt, isHome, venueName } = match;
   const when = `${formats.weekday(startsAt)} ${formats.date(startsAt)} · ${formats.time(startsAt)}`;
-  const where = [t(isHome ? 'side.home' : 'side.away'), venueName].filter(Boolean).join(' · ');
+  const where = joinFacts([t(isHome ? 'side.home' : 'side.away'), venueName]);
   const row = { title: opponent, detail: `${when}\n${where}`, trailing: <Result {...match} /> };
   if (!decision) return <Row {...row} />;
   return (
-    <Row
+    <CheckRow
       {...row}
-      role="checkbox"
-      aria-checked={decision.isTaken}
-      leading={<Tick isOn={decision.isTaken} />}
+      isChecked={decision.isTaken}
       onPress={() => onDecide({ ...decision, isTaken: !decision.isTaken })}
     />
   );

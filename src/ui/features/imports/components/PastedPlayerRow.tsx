@@ -1,9 +1,8 @@
 import type { PastedPlayer } from '@turnout/core/imports/pastedRoster';
+import { CheckRow } from '@ui/shared/components/CheckRow';
 import { Row } from '@ui/shared/components/Row';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { useTranslation } from 'react-i18next';
-
-import { Tick } from './Tick';
 
 type PastedPlayerRowProps = Omit<PastedPlayer, 'key'> & {
   isTaken: boolean;
@@ -25,13 +24,5 @@ export function PastedPlayerRow({
     leading: <Avatar player={{ playerName, photoUrl: null }} />,
   };
   if (standing === 'member') return <Row {...row} />;
-  return (
-    <Row
-      {...row}
-      role="checkbox"
-      aria-checked={isTaken}
-      trailing={<Tick isOn={isTaken} />}
-      onPress={() => onTick(!isTaken)}
-    />
-  );
+  return <CheckRow {...row} isChecked={isTaken} onPress={() => onTick(!isTaken)} />;
 }

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type {
   ImportedMatch,
   ImportPreview,
@@ -7,6 +6,7 @@ import type {
 } from '@turnout/core/imports/preview';
 import { GroupCell } from '@ui/shared/components/GroupCell';
 import { Icon } from '@ui/shared/components/Icon';
+import { LongList } from '@ui/shared/components/LongList';
 import { Row } from '@ui/shared/components/Row';
 import { Section } from '@ui/shared/components/Section';
 import { SPACE } from '@ui/shared/theme/tokens';
@@ -71,14 +71,12 @@ export function PreviewList({ preview, decisions, onDecide, children }: PreviewL
   }
 
   return (
-    <FlashList
+    <LongList
       data={items}
       extraData={decisions}
       getItemType={item => typeof item}
       ListHeaderComponent={children}
-      contentContainerStyle={styles.list}
-      showsVerticalScrollIndicator={false}
-      maintainVisibleContentPosition={{ disabled: true }}
+
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <View style={styles.heading}>
@@ -95,6 +93,5 @@ export function PreviewList({ preview, decisions, onDecide, children }: PreviewL
 }
 
 const styles = StyleSheet.create({
-  list: { paddingBottom: SPACE.xl },
   heading: { paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

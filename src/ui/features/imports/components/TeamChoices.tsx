@@ -1,7 +1,7 @@
-import { fold } from '@turnout/core/wording/spelling';
+import { plainName } from '@turnout/core/wording/spelling';
 import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
-import { TextField } from '@ui/shared/forms/TextField';
+import { SearchField } from '@ui/shared/forms/SearchField';
 import { Crest } from '@ui/shared/team/Crest';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,18 +18,17 @@ export function TeamChoices({
 }) {
   const { t } = useTranslation('imports');
   const [search, setSearch] = useState('');
-  const wanted = fold(search.trim());
-  const found = names.filter(name => fold(name).includes(wanted));
+  const wanted = plainName(search);
+  const found = names.filter(name => plainName(name).includes(wanted));
   const hidden = found.length - MOST_SHOWN;
   return (
     <>
       {names.length >= SEARCH_FROM && (
-        <TextField
+        <SearchField
           label={t('findTeam')}
           hint={hidden > 0 ? t('moreTeams', { count: hidden }) : undefined}
           error={found.length === 0 ? t('noTeamFound') : undefined}
-          autoCorrect={false}
-          inputMode="search"
+
           value={search}
           onChange={setSearch}
         />

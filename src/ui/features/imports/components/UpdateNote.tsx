@@ -3,6 +3,7 @@ import { Chip } from '@ui/shared/components/Chip';
 import { Segments } from '@ui/shared/components/Segments';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
+import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { useFormats } from '@ui/shared/i18n/useFormats';
 import { SPACE } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
@@ -57,7 +58,7 @@ export function UpdateNote({
     t(was.isHome ? 'side.home' : 'side.away', { ns: 'terms' }),
     was.venueName,
   ];
-  const label = t(`update.${kind}`, { kickOff, details: details.filter(Boolean).join(' · ') });
+  const label = t(`update.${kind}`, { kickOff, details: joinFacts(details) });
   return (
     <Stack row style={styles.note}>
       <Chip label={label} {...LOOKS[kind]} />

@@ -1,13 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { inDays, setUpTeam } from '../../../../../test/support/people';
+import { expectText, tap, type } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
-
-async function press(name) {
-  const button = await screen.findByLabelText(name);
-  await act(async () => fireEvent.press(button));
-}
 
 /** The fake reads no files, so its reply is swapped for a preview of these matches. */
 function previewing(matches) {
@@ -29,18 +25,18 @@ function previewing(matches) {
 async function pasteRows(backend) {
   const { team, manager, path } = await setUpTeam(backend);
   const { faults } = await showApp(backend, { person: manager, team });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Calendar' }));
-  await press('Import fixtures');
-  fireEvent.changeText(await screen.findByLabelText('Or paste the rows'), '13 March vs Rovers');
+  await tap('Calendar');
+  await tap('Import fixtures');
+  await type('Or paste the rows', '13 March vs Rovers');
   return { faults, saved: async () => (await manager.call('GET', `${path}/changes`)).matches };
 }
 
 test('says that reading needs a connection, and keeps what was pasted', async () => {
   const { faults } = await pasteRows(createFakeBackend());
   faults.failure = 'unreachable';
-  await press('Read the rows');
+  await tap('Read the rows');
 
-  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  await expectText(/This needs a connection/);
   expect(screen.getByDisplayValue('13 March vs Rovers')).toBeOnTheScreen();
 });
 
@@ -55,15 +51,15 @@ test('a save that outgrows the outbox while offline goes on from where it stoppe
     opponentScore: 0,
   }));
   const { faults, saved } = await pasteRows(previewing(matches));
-  await press('Read the rows');
+  await tap('Read the rows');
   await screen.findByText('Team 0');
   faults.failure = 'unreachable';
-  await press('Add 150 matches');
+  await tap('Add 150 matches');
 
-  expect(await screen.findByText(/Too many changes are waiting/)).toBeOnTheScreen();
+  await expectText(/Too many changes are waiting/);
   expect(screen.getByText(/^1[0-4]0 of 150 saved$/)).toBeOnTheScreen();
   faults.failure = undefined;
-  await press('Try again');
+  await tap('Try again');
 
   await screen.findByText('150 matches imported');
   await waitFor(async () =>

@@ -5,7 +5,7 @@ import { Text } from '@ui/shared/components/Text';
 import { useTeam } from '@ui/shared/hooks/useTeam';
 import { useFormats, useLocale } from '@ui/shared/i18n/useFormats';
 import { PhaseChip } from '@ui/shared/match/PhaseChip';
-import { scoreText } from '@ui/shared/match/scoreText';
+import { scorelineOf } from '@ui/shared/match/scorelineOf';
 import { OUTCOME_TONES } from '@ui/shared/team/OutcomeBadge';
 import { Versus } from '@ui/shared/team/Versus';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ function ScoreHeading({ match }: { match: FinishedMatch }) {
     <Stack gap="sm">
       <Versus team={useTeam()} opponent={match.opponent}>
         <Text variant="score" centered>
-          {scoreText(match)}
+          {scorelineOf(match)}
         </Text>
         <Text variant="meta" tone={OUTCOME_TONES[outcome]} centered>
           {t(`outcome.${outcome}`)}

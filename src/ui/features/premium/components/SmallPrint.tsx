@@ -1,15 +1,11 @@
 import type { Product } from '@domain/billing';
-import { Button } from '@ui/shared/components/Button';
+import { LegalLinks } from '@ui/shared/components/LegalLinks';
 import { Stack } from '@ui/shared/components/Stack';
 import { Text } from '@ui/shared/components/Text';
-import { useOpenLegalPage } from '@ui/shared/hooks/useOpenLegalPage';
 import { useTranslation } from 'react-i18next';
-
-const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
 export function SmallPrint({ product }: { product?: Product }) {
   const { t } = useTranslation('premium');
-  const openLegalPage = useOpenLegalPage();
   return (
     <Stack gap="sm">
       {product && (
@@ -20,17 +16,7 @@ export function SmallPrint({ product }: { product?: Product }) {
       <Text variant="meta" tone="secondary" centered>
         {t('managing')}
       </Text>
-      <Stack row wrap justify="center">
-        {LEGAL_PAGES.map(page => (
-          <Button
-            key={page}
-            kind="quiet"
-            role="link"
-            label={t(page)}
-            onPress={() => openLegalPage(page)}
-          />
-        ))}
-      </Stack>
+      <LegalLinks />
     </Stack>
   );
 }

@@ -6,9 +6,9 @@ import { noticeTexts } from '@turnout/core/reminders/texts';
 import { SECOND } from '@turnout/core/time/instants';
 import { useDeviceState, useRuntime } from '@ui/shared/hooks/useRuntime';
 import { useSession, useUser } from '@ui/shared/hooks/useSession';
+import { watchAppState } from '@ui/shared/hooks/watchAppState';
 import { useLocale } from '@ui/shared/i18n/useFormats';
 import { useCallback, useEffect } from 'react';
-import { AppState } from 'react-native';
 
 // iOS keeps 64 pending notifications, and Android libraries 50.
 const MAX_SCHEDULED = 48;
@@ -59,15 +59,15 @@ export function useScheduledReminders(push: PushGateway | undefined) {
     };
 
     rescheduleSoon();
-    const stopWatching = watch(store, selectTeamStates, rescheduleSoon);
+    const stopWatchingTeams = watch(store, selectTeamStates, rescheduleSoon);
     // Timers stop in the background.
-    const appState = AppState.addEventListener('change', state =>
+    const stopWatchingApp = watchAppState(state =>
       state === 'active' ? rescheduleSoon() : reschedule(),
     );
     return () => {
       clearTimeout(timer);
-      stopWatching();
-      appState.remove();
+      stopWatchingTeams();
+      stopWatchingApp();
     };
   }, [push, store, plannedMessages]);
 }

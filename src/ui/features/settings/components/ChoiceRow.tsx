@@ -1,9 +1,7 @@
 import type { ChoiceProps } from '@ui/shared/components/choice';
-import { Icon, type IconName } from '@ui/shared/components/Icon';
+import type { IconName } from '@ui/shared/components/Icon';
 import { Row } from '@ui/shared/components/Row';
-import { RowGroup } from '@ui/shared/components/RowGroup';
-import { Sheet } from '@ui/shared/overlays/Sheet';
-import { useState } from 'react';
+import { useDialogs } from '@ui/shared/overlays/Dialogs';
 
 /** A setting that shows its value, and its options in a sheet. */
 export function ChoiceRow<Value>({
@@ -13,28 +11,14 @@ export function ChoiceRow<Value>({
   value,
   onChange,
 }: ChoiceProps<Value> & { icon: IconName }) {
-  const [isOpen, setIsOpen] = useState(false);
-  const chosen = options.find(option => option.value === value);
-  return (
-    <>
-      <Row icon={icon} title={label} value={chosen?.label} onPress={() => setIsOpen(true)} />
-      <Sheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {options.map(option => (
-            <Row
-              key={option.label}
-              role="radio"
-              aria-checked={option === chosen}
-              title={option.label}
-              trailing={option === chosen ? <Icon name="check" tone="accent" /> : null}
-              onPress={() => {
-                setIsOpen(false);
-                onChange(option.value);
-              }}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
-    </>
-  );
+  const { choose } = useDialogs();
+  const choices = options.map(option => ({ ...option, isChosen: option.value === value }));
+
+  async function pick() {
+    const picked = await choose<Value>({ title: label, choices });
+    if (picked !== undefined) onChange(picked);
+  }
+
+  const chosen = choices.find(({ isChosen }) => isChosen);
+  return <Row icon={icon} title={label} value={chosen?.label} onPress={pick} />;
 }

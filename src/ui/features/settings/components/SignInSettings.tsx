@@ -5,14 +5,11 @@ import { useAction } from '@ui/shared/hooks/useAction';
 import { useUser } from '@ui/shared/hooks/useSession';
 import { useSignOut } from '@ui/shared/hooks/useSignOut';
 import { useNavigator } from '@ui/shared/navigation/routes';
-import { usePalette } from '@ui/shared/theme/theme';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 export function SignInSettings() {
   const { t } = useTranslation('settings');
   const { navigate } = useNavigator();
-  const { accent } = usePalette();
   const { hasPassword } = useUser();
   const signOut = useAction(useSignOut());
   return (
@@ -26,7 +23,8 @@ export function SignInSettings() {
         <Row
           icon="logout"
           title={t('signOut')}
-          trailing={signOut.isRunning ? <ActivityIndicator aria-hidden color={accent} /> : null}
+          trailing={null}
+          isBusy={signOut.isRunning}
           onPress={signOut.run}
         />
         <Row

@@ -1,20 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../../dev/fake/fakeBackend';
 import { setUpTeam } from '../../../../../test/support/people';
+import { expectText, press, pressInSheet, type } from '../../../../../test/support/screenSteps';
 import { showApp } from '../../../../../test/support/showApp';
-
-async function press(text) {
-  const control = (await screen.findAllByText(text)).at(-1);
-  await act(async () => void fireEvent.press(control));
-}
-
-/** Jest's Modal does not report by itself that it has left the screen, as that of iOS does. */
-async function answerDialog(text) {
-  await press(text);
-  await act(async () => void fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'dismiss'));
-}
 
 async function openSettings(failure = 'none') {
   const backend = createFakeBackend();
@@ -26,8 +15,7 @@ async function openSettings(failure = 'none') {
 
 async function rename(name) {
   await press('Ana Lima');
-  const field = await screen.findByLabelText('Name');
-  await act(async () => fireEvent.changeText(field, name));
+  await type('Name', name);
   await press('Save');
   await screen.findByText(name);
 }
@@ -39,8 +27,8 @@ test('signing out asks before discarding changes, and sends them when it can', a
     manager.call('GET', route, undefined, { headers: { authorization: `Bearer ${accessToken}` } });
   await rename('Ana Duarte');
   await press('Sign out');
-  await answerDialog('Stay signed in');
-  expect(await screen.findByText('Offline – changes pending')).toBeOnTheScreen();
+  await pressInSheet('Stay signed in');
+  await expectText('Offline – changes pending');
 
   faults.failure = 'none';
   await press('Sign out');
@@ -54,7 +42,7 @@ test('discarding signs out without a connection, and leaves nothing of the user 
   const { device, manager } = await openSettings('unreachable');
   await rename('Ana Duarte');
   await press('Sign out');
-  await answerDialog('Discard and sign out');
+  await pressInSheet('Discard and sign out');
 
   await screen.findByText('Sign in');
   await waitFor(() => expect(JSON.stringify([...device.stored])).not.toContain(manager.user.id));
@@ -64,9 +52,9 @@ test('discarding signs out without a connection, and leaves nothing of the user 
 test('the language also becomes that of the account, and the theme is kept', async () => {
   const { device, manager } = await openSettings();
   await press('Theme');
-  await press('Dark');
+  await pressInSheet('Dark');
   await press('Language');
-  await press('Deutsch');
+  await pressInSheet('Deutsch');
 
   await waitFor(async () => expect((await manager.call('GET', '/account')).locale).toBe('de-GB'));
   await waitFor(() =>
@@ -89,5 +77,5 @@ test('deleting the account needs a connection, and says so', async () => {
   await press('Delete account');
   await screen.findByText('Who manages Thursday FC after you?');
   await press('Delete account');
-  expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
+  await expectText(/This needs a connection/);
 });

@@ -19,7 +19,7 @@ export function YearPicker({ years, value, onChange }: YearPickerProps) {
       choices: years.map(year => ({
         value: year,
         label: String(year),
-        icon: year === value ? 'radiobox-marked' : 'radiobox-blank',
+        isChosen: year === value,
       })),
     });
     if (picked) onChange(picked);

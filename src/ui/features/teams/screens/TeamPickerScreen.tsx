@@ -11,7 +11,7 @@ import { useOpenTeamId } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { useTranslation } from 'react-i18next';
 
-import { TeamRow } from '../components/TeamRow';
+import { JoinedTeamRow } from '../components/JoinedTeamRow';
 import { useEnterTeam } from '../hooks/useEnterTeam';
 import { useTeamList } from '../hooks/useTeamList';
 
@@ -70,7 +70,11 @@ export function TeamPickerScreen() {
         <>
           <RowGroup>
             {list.teams.map(state => (
-              <TeamRow key={state.team.id} state={state} onPress={() => enter.run(state.team.id)} />
+              <JoinedTeamRow
+                key={state.team.id}
+                state={state}
+                onPress={() => enter.run(state.team.id)}
+              />
             ))}
           </RowGroup>
           <Stack row wrap gap="sm">

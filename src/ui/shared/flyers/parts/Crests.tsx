@@ -1,7 +1,7 @@
 import type { Team } from '@turnout/core/model/team';
 
 import { Shield } from '../../team/Shield';
-import { contrast } from '../../theme/colors';
+import { contrast, READABLE_CONTRAST } from '../../theme/colors';
 import type { FlyerContent } from '../content/content';
 import { flyerPalette, INK, rivalColor, WHITE } from '../palette';
 import { Picture } from './Picture';
@@ -16,7 +16,7 @@ type TeamCrestProps = {
 function shieldColors(team: string, ground: string) {
   if (contrast(team, ground) >= 4) return { color: team };
   if (contrast(WHITE, ground) >= 2.4) return { color: WHITE, ink: flyerPalette(team).strong };
-  return { color: INK, ink: contrast(team, INK) >= 4.5 ? team : WHITE };
+  return { color: INK, ink: contrast(team, INK) >= READABLE_CONTRAST ? team : WHITE };
 }
 
 export function TeamCrest({ team, size, ground }: TeamCrestProps) {

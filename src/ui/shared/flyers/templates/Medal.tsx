@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { G, Path } from 'react-native-svg';
 
-import { scoreText } from '../../match/scoreText';
+import { scorelineOf } from '../../match/scorelineOf';
 import { WIDTH } from '../canvas';
 import { BLACK, GOLD, WHITE } from '../palette';
 import { Art, Fade, Glow } from '../parts/Art';
@@ -102,7 +102,7 @@ export function Medal({ content, palette, canvas }: LayoutProps) {
           <FitText text={team.name} align="right" {...name} />
           <Box width={156} height={70} borderRadius={10} backgroundColor={GOLD}>
             <FitText
-              text={scoreText(result)}
+              text={scorelineOf(result)}
               color={palette.deep}
               size={66}
               tracking={0.05}

@@ -98,7 +98,6 @@ export const de: typeof en = {
     cancel: 'Abbrechen',
     save: 'Speichern',
     edit: 'Bearbeiten',
-    delete: 'Löschen',
     done: 'Fertig',
     share: 'Teilen',
     more: 'Mehr',
@@ -186,10 +185,8 @@ export const de: typeof en = {
       refused: 'Kein Zugriff auf deine Fotos',
       refusedWhy:
         'Teilen kannst du den Flyer trotzdem. Zum Speichern erlaube den Fotozugriff in den Einstellungen deines Handys.',
-      gone: 'Dieses Spiel gibt es nicht mehr',
       cancelled: 'Dieses Spiel ist abgesagt',
       chooseAnother: 'Wähle ein anderes Spiel für deinen Flyer.',
-      openCalendar: 'Kalender öffnen',
     },
     stars: {
       title: 'Spieler im Fokus',
@@ -569,8 +566,6 @@ export const de: typeof en = {
     },
     managing:
       'Ein Abo gilt immer nur für ein Team. Wer es gekauft hat, kann es im Store-Konto unter „Abos“ kündigen.',
-    terms: 'Nutzungsbedingungen',
-    privacy: 'Datenschutz',
     notice: {
       player: {
         title: 'Nur Manager kaufen Premium',
@@ -735,7 +730,6 @@ export const de: typeof en = {
       action: 'Trotzdem speichern',
     },
     saved: { title: 'Ergebnis gespeichert', action: 'Flyer erstellen', cancel: 'Nicht jetzt' },
-    gone: 'Dieses Spiel wurde gelöscht',
     against: '{{score}} gegen {{opponent}}',
     unscored: 'gegen {{opponent}} · {{day}}',
     moreMissing_one: '{{count}} weiteres fehlt',

@@ -100,7 +100,6 @@ export const es: typeof en = {
     cancel: 'Cancelar',
     save: 'Guardar',
     edit: 'Editar',
-    delete: 'Eliminar',
     done: 'Listo',
     share: 'Compartir',
     more: 'Más',
@@ -188,10 +187,8 @@ export const es: typeof en = {
       refused: 'Sin acceso a tus fotos',
       refusedWhy:
         'Aun así puedes compartir el cartel. Para guardarlo, permite el acceso a las fotos en los ajustes del teléfono.',
-      gone: 'Este partido ya no existe',
       cancelled: 'Este partido está cancelado',
       chooseAnother: 'Elige otro partido para crear el cartel.',
-      openCalendar: 'Abrir calendario',
     },
     stars: {
       title: 'Jugadores destacados',
@@ -564,8 +561,6 @@ export const es: typeof en = {
     },
     managing:
       'Una suscripción sirve para un equipo a la vez. Quien la compró puede cancelarla en Suscripciones, en su cuenta de la tienda.',
-    terms: 'Términos de uso',
-    privacy: 'Privacidad',
     notice: {
       player: {
         title: 'Premium lo compra un delegado',
@@ -728,7 +723,6 @@ export const es: typeof en = {
       action: 'Guardar igualmente',
     },
     saved: { title: 'Resultado guardado', action: 'Crear cartel', cancel: 'Ahora no' },
-    gone: 'Este partido se eliminó',
     against: '{{score}} vs {{opponent}}',
     unscored: 'vs {{opponent}} · {{day}}',
     moreMissing_one: 'Falta {{count}} más',

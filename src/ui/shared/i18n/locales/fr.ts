@@ -101,7 +101,6 @@ export const fr: typeof en = {
     cancel: 'Annuler',
     save: 'Enregistrer',
     edit: 'Modifier',
-    delete: 'Supprimer',
     done: 'Terminé',
     share: 'Partager',
     more: 'Plus',
@@ -191,10 +190,8 @@ export const fr: typeof en = {
       refused: 'Pas d’accès à vos photos',
       refusedWhy:
         'Vous pouvez quand même partager l’affiche. Pour l’enregistrer, autorisez l’accès aux photos dans les réglages du téléphone.',
-      gone: 'Ce match n’existe plus',
       cancelled: 'Ce match est annulé',
       chooseAnother: 'Choisissez un autre match pour créer une affiche.',
-      openCalendar: 'Ouvrir le calendrier',
     },
     stars: {
       title: 'Joueurs à l’honneur',
@@ -571,8 +568,6 @@ export const fr: typeof en = {
     },
     managing:
       'Un abonnement sert à une seule équipe à la fois. La personne qui l’a acheté peut le résilier dans Abonnements, sur son compte de boutique.',
-    terms: 'Conditions',
-    privacy: 'Confidentialité',
     notice: {
       player: {
         title: 'L’achat est réservé aux responsables',
@@ -743,7 +738,6 @@ export const fr: typeof en = {
       action: 'Enregistrer quand même',
     },
     saved: { title: 'Résultat enregistré', action: 'Créer l’affiche', cancel: 'Plus tard' },
-    gone: 'Ce match a été supprimé',
     against: '{{score}} contre {{opponent}}',
     unscored: 'vs {{opponent}} · {{day}}',
     moreMissing_one: '{{count}} autre à saisir',

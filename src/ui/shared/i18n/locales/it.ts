@@ -100,7 +100,6 @@ export const it: typeof en = {
     cancel: 'Annulla',
     save: 'Salva',
     edit: 'Modifica',
-    delete: 'Elimina',
     done: 'Fine',
     share: 'Condividi',
     more: 'Altro',
@@ -188,10 +187,8 @@ export const it: typeof en = {
       refused: 'Nessun accesso alle foto',
       refusedWhy:
         'Puoi comunque condividere la locandina. Per salvarla, consenti l’accesso alle foto nelle impostazioni del telefono.',
-      gone: 'Questa partita non esiste più',
       cancelled: 'Questa partita è annullata',
       chooseAnother: 'Scegli un’altra partita per la locandina.',
-      openCalendar: 'Apri calendario',
     },
     stars: {
       title: 'Giocatori in evidenza',
@@ -568,8 +565,6 @@ export const it: typeof en = {
     },
     managing:
       'Un abbonamento vale per una squadra alla volta. Chi l’ha acquistato può disdirlo da Abbonamenti, nel proprio account dello store.',
-    terms: 'Termini d’uso',
-    privacy: 'Privacy',
     notice: {
       player: {
         title: 'Premium lo acquista un dirigente',
@@ -734,7 +729,6 @@ export const it: typeof en = {
       action: 'Salva comunque',
     },
     saved: { title: 'Risultato salvato', action: 'Crea locandina', cancel: 'Non ora' },
-    gone: 'Questa partita è stata eliminata',
     against: '{{score}} vs {{opponent}}',
     unscored: 'vs {{opponent}} · {{day}}',
     moreMissing_one: 'Ne manca ancora {{count}}',

@@ -90,7 +90,6 @@ export const nl: typeof en = {
     cancel: 'Annuleren',
     save: 'Opslaan',
     edit: 'Wijzigen',
-    delete: 'Verwijderen',
     done: 'Klaar',
     share: 'Delen',
     more: 'Meer',
@@ -178,10 +177,8 @@ export const nl: typeof en = {
       refused: 'Geen toegang tot je foto’s',
       refusedWhy:
         'Je kunt de flyer wel delen. Wil je hem opslaan, geef dan toegang tot foto’s in de instellingen van je telefoon.',
-      gone: 'Deze wedstrijd bestaat niet meer',
       cancelled: 'Deze wedstrijd is afgelast',
       chooseAnother: 'Kies een andere wedstrijd voor je flyer.',
-      openCalendar: 'Agenda openen',
     },
     stars: {
       title: 'Uitgelichte spelers',
@@ -562,8 +559,6 @@ export const nl: typeof en = {
     },
     managing:
       'Een abonnement geldt voor één team tegelijk. De koper kan het opzeggen bij Abonnementen in het eigen store-account.',
-    terms: 'Voorwaarden',
-    privacy: 'Privacybeleid',
     notice: {
       player: {
         title: 'Een teamleider koopt Premium',
@@ -728,7 +723,6 @@ export const nl: typeof en = {
       action: 'Toch opslaan',
     },
     saved: { title: 'Uitslag opgeslagen', action: 'Flyer maken', cancel: 'Niet nu' },
-    gone: 'Deze wedstrijd is verwijderd',
     against: '{{score}} tegen {{opponent}}',
     unscored: 'tegen {{opponent}} · {{day}}',
     moreMissing_one: 'Nog {{count}} ontbreekt',

@@ -97,7 +97,6 @@ export const pt: typeof en = {
     cancel: 'Cancelar',
     save: 'Salvar',
     edit: 'Editar',
-    delete: 'Excluir',
     done: 'Pronto',
     share: 'Enviar',
     more: 'Mais',
@@ -185,10 +184,8 @@ export const pt: typeof en = {
       refused: 'Sem acesso às suas fotos',
       refusedWhy:
         'Você ainda pode enviar a arte. Para salvá-la, permita o acesso às fotos nos ajustes do celular.',
-      gone: 'Este jogo não existe mais',
       cancelled: 'Este jogo foi cancelado',
       chooseAnother: 'Escolha outro jogo para criar a arte.',
-      openCalendar: 'Abrir agenda',
     },
     stars: { title: 'Destaques', hint: 'Escolha até {{most}}. O primeiro é o principal.' },
     type: { match: 'Jogo', players: 'Jogadores', result: 'Resultado' },
@@ -558,8 +555,6 @@ export const pt: typeof en = {
     },
     managing:
       'A assinatura vale para um time por vez. Quem comprou pode cancelar em Assinaturas, na conta da loja.',
-    terms: 'Termos de uso',
-    privacy: 'Privacidade',
     notice: {
       player: {
         title: 'Quem assina é o organizador',
@@ -721,7 +716,6 @@ export const pt: typeof en = {
       action: 'Salvar mesmo assim',
     },
     saved: { title: 'Resultado salvo', action: 'Criar arte', cancel: 'Agora não' },
-    gone: 'Este jogo foi excluído',
     against: '{{score}} contra {{opponent}}',
     unscored: 'x {{opponent}} · {{day}}',
     moreMissing_one: 'Falta mais {{count}}',

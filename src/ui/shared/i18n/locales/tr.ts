@@ -95,7 +95,6 @@ export const tr: typeof en = {
     cancel: 'Vazgeç',
     save: 'Kaydet',
     edit: 'Düzenle',
-    delete: 'Sil',
     done: 'Bitti',
     share: 'Paylaş',
     more: 'Diğer',
@@ -183,10 +182,8 @@ export const tr: typeof en = {
       refused: 'Fotoğraflarına erişim yok',
       refusedWhy:
         'Afişi yine de paylaşabilirsin. Kaydetmek için telefon ayarlarından fotoğraflara izin ver.',
-      gone: 'Bu maç artık yok',
       cancelled: 'Bu maç iptal edildi',
       chooseAnother: 'Afiş yapmak için başka bir maç seç.',
-      openCalendar: 'Takvimi aç',
     },
     stars: {
       title: 'Öne çıkan oyuncular',
@@ -558,8 +555,6 @@ export const tr: typeof en = {
     },
     managing:
       'Bir abonelik aynı anda tek takımda geçerlidir. Satın alan kişi, mağaza hesabındaki Abonelikler bölümünden iptal edebilir.',
-    terms: 'Kullanım koşulları',
-    privacy: 'Gizlilik politikası',
     notice: {
       player: {
         title: 'Premium’u yönetici alır',
@@ -717,7 +712,6 @@ export const tr: typeof en = {
       action: 'Yine de kaydet',
     },
     saved: { title: 'Sonuç kaydedildi', action: 'Afiş yap', cancel: 'Şimdi değil' },
-    gone: 'Bu maç silindi',
     against: '{{opponent}} karşısında {{score}}',
     unscored: '{{opponent}} maçı · {{day}}',
     moreMissing_one: '{{count}} eksik daha',

@@ -6,7 +6,6 @@ export const common = {
   cancel: 'Cancel',
   save: 'Save',
   edit: 'Edit',
-  delete: 'Delete',
   done: 'Done',
   share: 'Share',
   more: 'More',

@@ -11,10 +11,8 @@ export const flyers = {
     shareFailed: 'The flyer could not be shared. Try again.',
     refused: 'No access to your photos',
     refusedWhy: 'You can still share the flyer. To save it, allow photos in your phone’s settings.',
-    gone: 'This match no longer exists',
     cancelled: 'This match is cancelled',
     chooseAnother: 'Choose another match to make a flyer for.',
-    openCalendar: 'Open calendar',
   },
   stars: {
     title: 'Featured players',

@@ -22,8 +22,6 @@ export const premium = {
   },
   managing:
     'A subscription serves one team at a time. Its buyer can cancel it under Subscriptions in their store account.',
-  terms: 'Terms of use',
-  privacy: 'Privacy policy',
   notice: {
     player: {
       title: 'A manager buys Premium',

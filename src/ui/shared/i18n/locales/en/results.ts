@@ -29,7 +29,6 @@ export const results = {
     action: 'Save anyway',
   },
   saved: { title: 'Result saved', action: 'Make Flyer', cancel: 'Not now' },
-  gone: 'This match was deleted',
   against: '{{score}} v {{opponent}}',
   unscored: 'v {{opponent}} · {{day}}',
   moreMissing_one: '{{count}} more missing',

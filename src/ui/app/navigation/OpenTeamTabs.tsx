@@ -12,7 +12,7 @@ const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-export function TeamTabs() {
+export function OpenTeamTabs() {
   return (
     <Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false, freezeOnBlur: true }}>
       <Screen name="Home" getComponent={() => HomeScreen} />

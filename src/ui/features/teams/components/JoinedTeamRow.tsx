@@ -6,7 +6,7 @@ import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { Crest } from '@ui/shared/team/Crest';
 import { useTranslation } from 'react-i18next';
 
-export function TeamRow({ state, onPress }: { state: TeamState; onPress(): void }) {
+export function JoinedTeamRow({ state, onPress }: { state: TeamState; onPress(): void }) {
   const { t } = useTranslation('terms');
   const role = membershipOfUser(state, useSession().userId)?.role ?? 'player';
   const facts = [

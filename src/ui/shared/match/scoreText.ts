@@ -1,2 +1,0 @@
-export const scoreText = (score: { teamScore: number; opponentScore: number }) =>
-  `${score.teamScore}–${score.opponentScore}`;

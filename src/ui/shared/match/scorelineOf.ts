@@ -1,0 +1,2 @@
+export const scorelineOf = (score: { teamScore: number; opponentScore: number }) =>
+  `${score.teamScore}–${score.opponentScore}`;
