@@ -56,7 +56,7 @@ export function useDeliverPendingReceipt() {
       device.connectivity.onReconnect(delivery.wake),
       delivery.stop,
     ];
-    delivery.start();
+    delivery.restart();
     return () => stops.forEach(stop => stop());
   }, [session, billing, device]);
 }
