@@ -1,4 +1,13 @@
-import { button, field, group, nextMatch, setSwitches, test, text } from '../support/journey';
+import {
+  button,
+  expect,
+  field,
+  group,
+  nextMatch,
+  setSwitches,
+  test,
+  text,
+} from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 
 const PENDING = 'Offline – changes pending';

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { button, radio, setSwitches, shareSheet, test, text } from '../support/journey';
+import { button, expect, radio, setSwitches, shareSheet, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { uploadPicture } from '../support/pictures';
 import { setPremium } from '../support/setPremium';

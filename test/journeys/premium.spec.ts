@@ -2,7 +2,15 @@ import { readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 
-import { button, openTab, setSwitches, takeSharedFile, test, text } from '../support/journey';
+import {
+  button,
+  expect,
+  openTab,
+  setSwitches,
+  takeSharedFile,
+  test,
+  text,
+} from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { openPremium } from '../support/premiumSteps';
 

@@ -3,6 +3,7 @@ import { addDaysToDate, dateOf, wallTimeOf } from '@turnout/core/time/zone';
 
 import {
   button,
+  expect,
   field,
   nextMatch,
   openTab,

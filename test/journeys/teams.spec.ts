@@ -1,5 +1,6 @@
 import {
   button,
+  expect,
   field,
   openTab,
   pickFile,

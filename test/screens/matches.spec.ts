@@ -1,4 +1,4 @@
-import { button, field, nextMatch, openTab, test, text } from '../support/journey';
+import { button, expect, field, nextMatch, openTab, test, text } from '../support/journey';
 import { inDays, setUpTeam, signUp } from '../support/people';
 import { demoPerson, shoot } from '../support/screenshots';
 

@@ -1,6 +1,6 @@
 import { cp } from 'node:fs/promises';
 
-import { button, takeSharedFile, test, text } from '../support/journey';
+import { button, expect, takeSharedFile, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { makePremium } from '../support/premium';
 import { openPremium, openReports } from '../support/premiumSteps';

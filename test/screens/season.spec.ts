@@ -1,4 +1,4 @@
-import { button, field, openTab, radio, test, text } from '../support/journey';
+import { button, expect, field, openTab, radio, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
 import { confirmFor } from '../support/results';
 import { demoPerson, shoot } from '../support/screenshots';
