@@ -11,13 +11,13 @@ import { findUser } from '../../auth/users';
 import type { Dependencies } from '../../dependencies';
 import type { Api } from '../../http/api';
 import { PUBLIC } from '../../http/authentication';
+import { deletionForm, type DeletionStep } from '../../pages/deletionForms';
 import { html } from '../../pages/html';
 import { browserLocale, sendPage } from '../../pages/sendPage';
+import { siteFooter } from '../../pages/siteFooter';
 import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
-import { translator } from '../../translator';
 import { teamsOf } from '../../teams/admission';
-import { deletionForm, type DeletionStep } from './deletionForms';
-import { siteFooter } from './siteFooter';
+import { translator } from '../../translator';
 
 const postedForm = z
   .object({

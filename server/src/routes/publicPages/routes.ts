@@ -3,9 +3,9 @@ import type { Api } from '../../http/api';
 import { PUBLIC } from '../../http/authentication';
 import { html } from '../../pages/html';
 import { browserLocale, sendPage } from '../../pages/sendPage';
+import { siteFooter } from '../../pages/siteFooter';
 import { translator } from '../../translator';
 import { deletionRoutes } from './deletionRoutes';
-import { siteFooter } from './siteFooter';
 
 export function publicPageRoutes(api: Api, dependencies: Dependencies) {
   deletionRoutes(api, dependencies);

@@ -1,7 +1,7 @@
 import type { Handover } from '@turnout/core/writes/accountDeletion';
 import type { TFunction } from 'i18next';
 
-import { html, type Html } from '../../pages/html';
+import { html, type Html } from './html';
 
 type Translate = TFunction<'publicPages'>;
 

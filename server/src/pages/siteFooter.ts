@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import type { Settings } from '../../config/settings';
-import { html } from '../../pages/html';
+import type { Settings } from '../config/settings';
+import { html } from './html';
 
 export function siteFooter(
   t: TFunction<'publicPages'>,
