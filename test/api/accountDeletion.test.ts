@@ -4,6 +4,7 @@ import { after, before, test } from 'node:test';
 import { otherThan, takeCodeMail } from '../support/codeMail';
 import { tablesHolding } from '../support/databaseSearch';
 import { eventually } from '../support/eventually';
+import { raceBehindLock } from '../support/lockQueue';
 import { inDays, join, setUpTeam, signUp } from '../support/people';
 import { uploadPicture } from '../support/pictures';
 import { startScratchServer } from '../support/scratchServer';
@@ -199,4 +200,15 @@ test('each public page names the operator', async () => {
     const page = await (await fetch(server.url + path)).text();
     assert.match(page, /run by Lima &amp; &lt;Rao&gt;\..*mailto:help@turnout\.example/);
   }
+});
+
+test('a sign-in link that is opened during the deletion neither blocks it nor signs in', async () => {
+  const { player, team } = await setUpTeam(server.backend);
+  await player.call('POST', '/auth/magic-link', { email: player.email });
+  const { token } = await takeCodeMail(server, player.email);
+  const requests = [
+    () => player.send('DELETE', '/account'),
+    () => player.send('POST', '/auth/magic-link/redeem', { token }),
+  ];
+  assert.deepEqual(await raceBehindLock(server, team, ...requests), [204, 401]);
 });

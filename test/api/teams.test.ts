@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 
 import { assertRefused } from '../contract/assertRefused';
-import { eventually } from '../support/eventually';
+import { raceBehindLock } from '../support/lockQueue';
 import { inDays, join, setUpTeam, signUp } from '../support/people';
 import { startScratchServer } from '../support/scratchServer';
 
@@ -48,23 +48,8 @@ test('a create that is repeated under its key, even at the same moment, makes on
 
 test('joining and deleting the account at the same moment do not deadlock', async () => {
   const { player, team, enter } = await setUp();
-  const untilWaiting = count =>
-    eventually(async () => {
-      const { rowCount } = await server.pool.query(
-        "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
-      );
-      assert.ok(rowCount >= count);
-    });
-  const requests = [];
-  await server.teams.transaction(async ({ open }) => {
-    await open(team.id);
-    await untilWaiting(requests.push(enter(player)));
-    await untilWaiting(requests.push(player.send('DELETE', '/account')));
-  });
-  assert.deepEqual(
-    (await Promise.all(requests)).map(({ status }) => status),
-    [200, 204],
-  );
+  const requests = [() => enter(player), () => player.send('DELETE', '/account')];
+  assert.deepEqual(await raceBehindLock(server, team, ...requests), [200, 204]);
 });
 
 test('a code ignores case and spaces, joins once, and ends when it is replaced', async () => {
