@@ -1,5 +1,4 @@
 import { pushToken } from '@turnout/core/model/account';
-import { refuse } from '@turnout/core/refusal';
 
 import { forgetPushToken, keepPushToken } from '../../auth/pushTokens';
 import type { Dependencies } from '../../dependencies';

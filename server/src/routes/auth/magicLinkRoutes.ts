@@ -1,10 +1,4 @@
-import {
-  codeProof,
-  mailProof,
-  mailRequest,
-  mailSignIn,
-  UNNAMED,
-} from '@turnout/core/model/account';
+import { codeProof, mailProof, mailRequest, mailSignIn } from '@turnout/core/model/account';
 import { parseInput, refuse } from '@turnout/core/refusal';
 
 import { createCodeRequests } from '../../auth/codeMail';
