@@ -6,8 +6,9 @@ import formBody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@turnout/core/model/limits';
+import { Refusal } from '@turnout/core/refusal';
 import { HEADERS } from '@turnout/core/sync/changes';
-import fastify, { type FastifyBaseLogger } from 'fastify';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyReply } from 'fastify';
 
 import type { Dependencies } from './dependencies';
 import type { Api } from './http/api';
@@ -65,6 +66,9 @@ export async function buildApp(dependencies: Dependencies, log: FastifyBaseLogge
   const { settings, clock } = dependencies;
   const api: Api = fastify({
     loggerInstance: log,
+    logController: new LogController({ disableRequestLogging: true }),
+    frameworkErrors: (_error, _request, reply: FastifyReply) =>
+      reply.status(404).send(new Refusal('not_found').toJSON()),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.bodyBytes,
     trustProxy: settings.TRUSTED_PROXIES,
@@ -83,6 +87,10 @@ export async function buildApp(dependencies: Dependencies, log: FastifyBaseLogge
     // A connection kept alive would hold up a server that is stopping.
     if (!api.server.listening) reply.header('connection', 'close');
     done(null, payload);
+  });
+  api.addHook('onResponse', (req, { statusCode, elapsedTime }, done) => {
+    req.log.info({ req, statusCode, ms: Math.round(elapsedTime) });
+    done();
   });
   validateWithZod(api);
   answerErrors(api);

@@ -1,5 +1,6 @@
 import type pg from 'pg';
 
+import type { AccessCheck } from './auth/checkAccess';
 import type { Settings } from './config/settings';
 import type { Database } from './db/database';
 import type { JobQueue } from './jobs/jobQueue';
@@ -14,6 +15,7 @@ export type Dependencies = {
   clock: () => string;
   pool: pg.Pool;
   db: Database;
+  checkAccess: AccessCheck;
   teams: TeamWriter;
   signals: TeamSignals;
   jobs: JobQueue;

@@ -1,6 +1,7 @@
 import { SECOND } from '@turnout/core/time/instants';
 
 import { buildApp } from './app';
+import { createAccessCheck } from './auth/checkAccess';
 import type { Settings } from './config/settings';
 import { createDatabase, createPool } from './db/database';
 import { migrate } from './db/migrate';
@@ -37,6 +38,7 @@ export async function startServer(
     db,
     signals,
     jobs,
+    checkAccess: createAccessCheck(pool, clock),
     teams: createTeamWriter(db, signals),
     mailer: createSmtpMailer(settings),
   };

@@ -46,6 +46,18 @@ export function offlineCases({ clock, setUp }) {
     await assertRefused(answer(manager, 'going'), 404, 'not_found');
   });
 
+  test('refuses a create under the id of a row of another kind', async () => {
+    const { path, match, manager } = await setUp();
+    const expense = { description: 'Pitch', amount: '30', date: '2027-01-08', category: 'field' };
+
+    for (const { id } of [match, manager.membership])
+      await assertRefused(
+        manager.send('POST', `${path}/expenses`, { ...expense, id }),
+        409,
+        'id_taken',
+      );
+  });
+
   test("keeps an offline move and result beside another manager's later notes", async () => {
     const { match, matchPath, manager } = await setUp();
     const updatedAt = clock.now();

@@ -1,6 +1,7 @@
 import { refuse } from '@turnout/core/refusal';
 import type { FastifyRequest } from 'fastify';
 
+import type { AccessCheck } from '../auth/checkAccess';
 import { hashToken } from '../auth/tokens';
 import type { Dependencies } from '../dependencies';
 import type { Api } from './api';
@@ -19,21 +20,25 @@ declare module 'fastify' {
 
 export const PUBLIC = { access: 'public' } as const;
 
-export function bearerHash(request: FastifyRequest): Buffer {
+/** Sets the request's user, or refuses. */
+export async function authenticate(
+  request: FastifyRequest,
+  checkAccess: AccessCheck,
+  teamId?: string,
+) {
   const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-  return hashToken(token ?? refuse('signed_out'));
+  const access = token && (await checkAccess({ tokenHash: hashToken(token), teamId }));
+  if (!access) return refuse('signed_out');
+  request.userId = access.userId;
+  request.signInId = access.signInId;
+  return access;
 }
 
-export function requireSignIn(api: Api, { pool, clock }: Dependencies) {
+export function requireSignIn(api: Api, { checkAccess }: Dependencies) {
   api.decorateRequest('userId', '');
   api.decorateRequest('signInId', '');
   api.addHook('onRequest', async request => {
     if (request.is404 || request.routeOptions.config.access) return;
-    const { rows } = await pool.query<Pick<FastifyRequest, 'userId' | 'signInId'>>({
-      name: 'authenticate',
-      text: 'SELECT user_id AS "userId", sign_in_id AS "signInId" FROM access_tokens WHERE hash = $1 AND expires_at > $2',
-      values: [bearerHash(request), clock()],
-    });
-    Object.assign(request, rows[0] ?? refuse('signed_out'));
+    await authenticate(request, checkAccess);
   });
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { line } from '@turnout/core/model/fields';
 import { HEADERS } from '@turnout/core/sync/changes';
 import {
   requestBodyOf,
@@ -9,13 +8,11 @@ import {
   successStatusOf,
   type WriteKind,
 } from '@turnout/core/writes/rulebook';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
 import { performWrite } from '../teamData/performWrite';
-import { idParams, teamParams, teamRowParams, type Api } from './api';
-
-const headers = z.looseObject({ 'idempotency-key': line(1, 200).optional() });
+import { idParams, keyHeader, teamParams, teamRowParams, type Api } from './api';
 
 function paramsOf(path: string): z.ZodType<{ teamId: string; id?: string } | { id: string }> {
   if (!path.includes(':teamId')) return idParams;
@@ -34,7 +31,7 @@ export function addWriteRoutes(api: Api, dependencies: Dependencies, kinds: Writ
       schema: {
         operationId: kind,
         params: paramsOf(path),
-        headers,
+        headers: keyHeader,
         body: requestBodyOf(kind),
         response: { [status]: replySchema },
       },

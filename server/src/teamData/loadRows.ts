@@ -18,7 +18,7 @@ export type Selection = Partial<Record<RowTable, RawBuilder<unknown>>> & { atten
 
 export const ALL_ROWS = sql`true`;
 
-type LoadedRows = TeamPatch & { team: Team };
+export type LoadedRows = TeamPatch & { team: Team };
 
 function membershipFilter({ memberships }: Needs) {
   if (memberships === 'all') return ALL_ROWS;

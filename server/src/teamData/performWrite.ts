@@ -8,122 +8,95 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import type { Dependencies } from '../dependencies';
 import { teamIdOf, type TeamRef } from './access';
-import { selectedRows, selectionFor, stateOf } from './loadRows';
+import { selectedRows, selectionFor, stateOf, type LoadedRows } from './loadRows';
 import { forPhones } from './rowsAsJson';
+import { earlierReceipt, recordReceipt, type Receipt, type WriteKey } from './writeKeys';
 
-export type WriteRequest = {
+type WriteRequest = {
   team: TeamRef;
   write: Write;
   /** A signed-in user with the write's Idempotency-Key, or a membership acting as a player. */
   by: { userId: string; key?: string } | { membershipId: string };
 };
 
-export type Receipt = { reply: unknown; revision: number; overtaken: string[] };
-
-function isActor({ by }: WriteRequest) {
-  return 'userId' in by
-    ? sql`active AND user_id = ${by.userId}`
-    : sql`active AND memberships.id = ${by.membershipId}`;
-}
+type Loaded = { earlier: Receipt | null; revision: number; actors: Membership[]; rows: LoadedRows };
 
 /** A key counts for one kind of write on one row, so reusing it elsewhere cannot swallow a write. */
-function keyOf({ by, team, write }: WriteRequest) {
+function keyOf({ by, team, write }: WriteRequest): WriteKey | undefined {
   if (!('userId' in by) || !by.key) return undefined;
   const subject = ruleOf(write.kind).creates && 'teamId' in team ? team.teamId : write.id;
   return { userId: by.userId, key: `${by.key} ${write.kind} ${subject}` };
 }
 
-function earlierReceipt(request: WriteRequest) {
-  const key = keyOf(request);
-  return key
-    ? sql<Receipt | null>`(SELECT receipt FROM write_keys WHERE user_id = ${key.userId} AND key = ${key.key})`
-    : sql<null>`NULL`;
+/** Finds the earlier receipt even with no team: a repeated write may have deleted the match, or left. */
+async function load(db: Database, request: WriteRequest, now: string) {
+  const { by, team, write } = request;
+  const isActor =
+    'userId' in by
+      ? sql`active AND user_id = ${by.userId}`
+      : sql`active AND memberships.id = ${by.membershipId}`;
+  const { rows } = await sql<Loaded>`
+    SELECT revision, ${earlierReceipt(keyOf(request))} AS earlier,
+      ${forPhones.list('memberships', isActor)} AS actors,
+      ${selectedRows(selectionFor(ruleOf(write.kind).needs(write), now))} AS rows
+    FROM (SELECT) AS always LEFT JOIN teams ON id = ${teamIdOf(team)}
+      AND EXISTS (SELECT FROM memberships WHERE team_id = teams.id AND ${isActor})`.execute(db);
+  return rows[0] as Loaded;
 }
 
-function recordReceipt(request: WriteRequest, teamId: string, receipt: Receipt, now: string) {
-  const key = keyOf(request);
-  return (
-    key && [
-      sql`INSERT INTO write_keys VALUES (${key.userId}, ${key.key}, ${teamId}, ${JSON.stringify(receipt)}, ${now})`,
-    ]
-  );
-}
-
+/** An id names one row of a team, once: deleting goes by id alone, and nothing deleted comes back. */
 async function checkRoom(db: Database, table: RowTable, teamId: string, id: string) {
-  const { count, wasDeleted } = await db
+  const holders = ['tombstones', 'memberships', 'matches', 'expenses'].map(
+    each => sql`EXISTS (SELECT FROM ${sql.table(each)} WHERE team_id = ${teamId} AND id = ${id})`,
+  );
+  const { count, isTaken } = await db
     .selectFrom(table)
-    .select(sql<number>`count(*)::int`.as('count'))
-    .select(
-      sql<boolean>`EXISTS (SELECT FROM tombstones WHERE team_id = ${teamId} AND id = ${id})`.as(
-        'wasDeleted',
-      ),
-    )
+    .select([sql<number>`count(*)::int`.as('count'), sql.join(holders, sql` OR `).as('isTaken')])
     .where('teamId', '=', teamId)
     .executeTakeFirstOrThrow();
-  if (wasDeleted) refuse('id_taken');
+  if (isTaken) refuse('id_taken');
   if (count >= LIMITS[table]) refuse(`too_many_${table}`, { limit: LIMITS[table] });
 }
 
-/** Two statements, since only one that starts after the lock sees what its last holder wrote. */
-async function lockAndLoad(db: Database, request: WriteRequest, now: string) {
-  const team = await db
-    .selectFrom('teams')
-    .select('id')
-    .where('id', '=', teamIdOf(request.team))
-    .where(
-      sql<boolean>`EXISTS (SELECT FROM memberships WHERE team_id = teams.id AND ${isActor(request)})`,
-    )
-    .forNoKeyUpdate()
-    .executeTakeFirst();
-  if (!team) return undefined;
-
-  const selection = selectionFor(ruleOf(request.write.kind).needs(request.write), now);
-  return db
-    .selectFrom('teams')
-    .select([
-      'revision',
-      earlierReceipt(request).as('earlier'),
-      forPhones.list('memberships', isActor(request)).$castTo<Membership[]>().as('actors'),
-      selectedRows(selection).as('rows'),
-    ])
-    .where('id', '=', team.id)
-    .executeTakeFirstOrThrow();
-}
-
-/** Runs one of the rulebook's writes against the database. */
-export function performWrite(
-  { teams, clock }: Dependencies,
-  request: WriteRequest,
-): Promise<Receipt> {
+/** Loads the rows that the rule needs and runs it. A repeat has only its receipt, and no change. */
+async function decide(db: Database, request: WriteRequest, clock: () => string) {
   const { write, by } = request;
   const rule = ruleOf(write.kind);
-  return teams.transaction(async ({ db, store }) => {
-    const loaded = await lockAndLoad(db, request, clock());
-    // Even with nothing to lock: the write being repeated may have deleted the match, or left the team.
-    const { earlier } =
-      loaded ??
-      (await db.selectNoFrom(earlierReceipt(request).as('earlier')).executeTakeFirstOrThrow());
-    if (earlier) return earlier;
-    const actor = loaded?.actors[0];
-    if (!actor) return refuse('not_found');
+  const loaded = await load(db, request, clock());
+  if (loaded.earlier) return { receipt: loaded.earlier };
 
-    const before = stateOf(loaded.rows);
-    // Read under the lock, so that writes are stamped in the order in which they are stored.
-    const now = clock();
-    const {
-      patch,
-      reply,
-      overtaken = [],
-    } = applyWrite(before, write, 'userId' in by ? actor : { id: actor.id, role: 'player' }, now);
-    if (rule.creates && patch[rule.creates])
-      await checkRoom(db, rule.creates, before.team.id, write.id);
+  const actor = loaded.actors[0] ?? refuse('not_found');
+  const before = stateOf(loaded.rows);
+  // Read after the rows, so that it is not before any of their stamps.
+  const now = clock();
+  const acting = 'userId' in by ? actor : ({ id: actor.id, role: 'player' } as const);
+  const { patch, reply, overtaken = [] } = applyWrite(before, write, acting, now);
 
-    const revision = loaded.revision + 1;
-    const receipt = { reply: rule.reply.parse(reply), revision, overtaken };
-    await store(
-      { before, patch, revision, actor },
-      recordReceipt(request, before.team.id, receipt, now),
-    );
+  const revision = loaded.revision + 1;
+  const receipt = { reply: rule.reply.parse(reply), revision, overtaken };
+  const key = keyOf(request);
+  return {
+    receipt,
+    change: { before, patch, revision, actor, alongside: key && recordReceipt(key, receipt, now) },
+  };
+}
+
+/** Runs one of the rulebook's writes: most in two statements, the rest again under the team's lock. */
+export async function performWrite(
+  { db, teams, clock }: Dependencies,
+  request: WriteRequest,
+): Promise<Receipt> {
+  const { creates } = ruleOf(request.write.kind);
+  const first = await decide(db, request, clock);
+  if (!first.change || (!creates && (await teams.storeAtOnce(first.change)))) return first.receipt;
+
+  const teamId = first.change.before.team.id;
+  return teams.transaction(async transaction => {
+    await transaction.lock(teamId);
+    const { receipt, change } = await decide(transaction.db, request, clock);
+    if (creates && change?.patch[creates])
+      await checkRoom(transaction.db, creates, teamId, request.write.id);
+    if (change) await transaction.store(change);
     return receipt;
   });
 }

@@ -4,7 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { columnOf, PARENT_COLUMNS, SHAPES, type ChildTable, type Columns } from './shapes';
 
-export type Statement = RawBuilder<unknown>;
+// Each statement reads from `revised`, the team's row, which is empty if another write came first.
+type Statement = RawBuilder<unknown>;
 
 const names = (columns: Columns, prefix = '') =>
   sql.raw(
@@ -15,13 +16,13 @@ const names = (columns: Columns, prefix = '') =>
 
 function fromJson(columns: Columns, rows: object[]): Statement {
   const definition = Object.entries(columns).map(([field, type]) => `"${field}" ${type}`);
-  return sql`SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS given(${sql.raw(definition.join())})`;
+  return sql`SELECT given.* FROM json_to_recordset(${JSON.stringify(rows)}) AS given(${sql.raw(definition.join())})`;
 }
 
 function upsert(table: string, columns: Columns, rows: object[]): Statement[] {
   if (rows.length === 0) return [];
   return [
-    sql`INSERT INTO ${sql.table(table)} (${names(columns)}) ${fromJson(columns, rows)}
+    sql`INSERT INTO ${sql.table(table)} (${names(columns)}) ${fromJson(columns, rows)}, revised
       ON CONFLICT ON CONSTRAINT ${sql.raw(`${table}_pkey`)}
       DO UPDATE SET (${names(columns)}) = (${names(columns, 'excluded.')})`,
   ];
@@ -58,30 +59,27 @@ function storeChildren(table: ChildTable, teamId: string, families: Family[]): S
   const statements = upsert(table, { ...key, ...SHAPES[table] }, changed);
   if (gone.length > 0)
     statements.push(
-      sql`DELETE FROM ${sql.table(table)} WHERE (${names(key)}) IN (${fromJson(key, gone)})`,
+      sql`DELETE FROM ${sql.table(table)} WHERE (${names(key)}) IN (${fromJson(key, gone)}, revised)`,
     );
   return statements;
 }
 
-function deleteRows(teamId: string, ids: string[], revision: number): Statement[] {
+function deleteRows(ids: string[], revision: number): Statement[] {
   if (ids.length === 0) return [];
   return [
     ...['memberships', 'matches', 'expenses'].map(
-      table => sql`DELETE FROM ${sql.table(table)} WHERE team_id = ${teamId} AND id = ANY(${ids})`,
+      table =>
+        sql`DELETE FROM ${sql.table(table)} WHERE team_id = (TABLE revised) AND id = ANY(${ids})`,
     ),
-    sql`INSERT INTO tombstones SELECT ${teamId}, unnest(${ids}::uuid[]), ${revision}`,
+    sql`INSERT INTO tombstones SELECT id, unnest(${ids}::uuid[]), ${revision} FROM revised`,
   ];
 }
 
-function markAnswered(
-  teamId: string,
-  { attendance = {}, matches = [] }: TeamPatch,
-  revision: number,
-): Statement[] {
+function markAnswered({ attendance = {}, matches = [] }: TeamPatch, revision: number): Statement[] {
   const ids = Object.keys(attendance).filter(id => !matches.some(match => match.id === id));
   return ids.length > 0
     ? [
-        sql`UPDATE matches SET revision = ${revision} WHERE team_id = ${teamId} AND id = ANY(${ids})`,
+        sql`UPDATE matches SET revision = ${revision} WHERE team_id = (TABLE revised) AND id = ANY(${ids})`,
       ]
     : [];
 }
@@ -90,17 +88,22 @@ function storeTeam(teamId: string, { team }: TeamPatch, revision: number): State
   const fields = team
     ? sql`, edited_revision = ${revision}, (${names(SHAPES.teams)}) = (${fromJson(SHAPES.teams, [team])})`
     : sql``;
-  return sql`UPDATE teams SET revision = ${revision} ${fields} WHERE id = ${teamId}`;
+  return sql`UPDATE teams SET revision = ${revision} ${fields}
+    WHERE id = ${teamId} AND revision = ${revision - 1} RETURNING id`;
 }
 
-export type Revised = { before: TeamState; patch: TeamPatch; revision: number };
+export type Revised = {
+  before: TeamState;
+  patch: TeamPatch;
+  revision: number;
+  alongside?: Statement;
+};
 
-/** Stores a patch under a new revision, in one statement with any `alongside`. The team must be locked. */
+/** Stores a patch as `revision` in one statement. False, with nothing stored, if the team has moved on. */
 export async function storePatch(
   db: Database,
-  { before, patch, revision }: Revised,
-  alongside: Statement[] = [],
-): Promise<void> {
+  { before, patch, revision, alongside }: Revised,
+): Promise<boolean> {
   const teamId = before.team.id;
   const { matches = [], expenses = [], attendance = {}, deleted = [] } = patch;
   const answers = Object.entries(attendance).map(([id, after]) => ({
@@ -119,19 +122,20 @@ export async function storePatch(
     after: shares,
   }));
   const statements = [
-    storeTeam(teamId, patch, revision),
     ...storeRows('memberships', patch, revision),
     ...storeRows('matches', patch, revision),
     ...storeRows('expenses', patch, revision),
     ...storeChildren('attendance', teamId, answers),
     ...storeChildren('player_stats', teamId, results),
     ...storeChildren('expense_shares', teamId, splits),
-    ...markAnswered(teamId, patch, revision),
-    ...deleteRows(teamId, deleted, revision),
-    ...alongside,
+    ...markAnswered(patch, revision),
+    ...deleteRows(deleted, revision),
+    ...(alongside ? [alongside] : []),
   ];
   const steps = statements.map(
     (statement, index) => sql`${sql.raw(`step${index}`)} AS (${statement})`,
   );
-  await sql`WITH ${sql.join(steps)} SELECT`.execute(db);
+  const revised = sql`revised AS (${storeTeam(teamId, patch, revision)})`;
+  const { rows } = await sql`WITH ${sql.join([revised, ...steps])} TABLE revised`.execute(db);
+  return rows.length > 0;
 }

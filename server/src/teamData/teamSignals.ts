@@ -5,6 +5,8 @@ import type pg from 'pg';
 
 const CHANNEL = 'team_changed';
 const RECONNECT_MS = 500;
+// Changes within this time share one NOTIFY statement.
+const GATHER_MS = 10;
 
 /** Wakes the polls that wait on a team, in this process and, by NOTIFY, in the others. */
 export async function createTeamSignals(pool: pg.Pool, onError: (error: Error) => void) {
@@ -12,6 +14,13 @@ export async function createTeamSignals(pool: pg.Pool, onError: (error: Error) =
   const waiting = new EventEmitter().setMaxListeners(0);
   let stopListening = () => {};
   let isClosed = false;
+  const untold = new Set<string>();
+
+  function tellOthers() {
+    const payloads = [...untold].map(teamId => `${processId} ${teamId}`);
+    untold.clear();
+    pool.query('SELECT pg_notify($1, unnest($2::text[]))', [CHANNEL, payloads]).catch(onError);
+  }
 
   function listenLater() {
     const timer = setTimeout(() => listen().catch(listenLater), RECONNECT_MS);
@@ -44,13 +53,8 @@ export async function createTeamSignals(pool: pg.Pool, onError: (error: Error) =
     /** Call after the commit. Inside the transaction, NOTIFY would put all commits in one queue. */
     announce(teamId: string) {
       waiting.emit(teamId);
-      pool
-        .query({
-          name: 'announce',
-          text: 'SELECT pg_notify($1, $2)',
-          values: [CHANNEL, `${processId} ${teamId}`],
-        })
-        .catch(onError);
+      if (untold.size === 0) setTimeout(tellOthers, GATHER_MS);
+      untold.add(teamId);
     },
 
     /** `changed` is true once the team changes, and false when the time is up or the watch is ended. */

@@ -4,14 +4,19 @@ import { refuse } from '@turnout/core/refusal';
 
 import type { Database } from '../db/database';
 import { loadRows, type Selection } from './loadRows';
-import { storePatch, type Revised, type Statement } from './storePatch';
+import { storePatch, type Revised } from './storePatch';
 import type { TeamSignals } from './teamSignals';
 
 /** `before` holds only the rows that were loaded. `actor` is absent when no member made the change. */
 export type TeamChange = Revised & { actor?: Membership };
 
-/** Runs in the transaction of every change, once it is stored. Throwing undoes the change. */
+/** Runs in the transaction of a change, once it is stored. Throwing undoes the change. */
 export type ChangeListener = (db: Database, change: TeamChange) => Promise<void>;
+
+type Concerns = (change: TeamChange) => boolean;
+
+export const changesTeamOrRoster: Concerns = ({ patch }) =>
+  Boolean(patch.team ?? patch.memberships);
 
 export type TeamTransaction = {
   db: Database;
@@ -20,32 +25,39 @@ export type TeamTransaction = {
     teamId: string,
     selection?: Selection,
   ): Promise<{ state: TeamState; save(patch: TeamPatch, actor?: Membership): Promise<void> }>;
+  /** Gives the team's revision. */
+  lock(teamId: string): Promise<number>;
   /** For a caller that has locked the team and loaded its rows itself. */
-  store(change: TeamChange, alongside?: Statement[]): Promise<void>;
+  store(change: TeamChange): Promise<void>;
   deleteTeam(teamId: string): Promise<void>;
 };
 
-/** The one way in which team data changes: lock, store under a new revision, commit, wake the polls. */
+/** The one way in which team data changes: store under a new revision, commit, wake the polls. */
 export function createTeamWriter(database: Database, signals: TeamSignals) {
-  const listeners: ChangeListener[] = [];
+  const listeners: { listener: ChangeListener; concerns: Concerns }[] = [];
+  const listenersOf = (change: TeamChange) => listeners.filter(({ concerns }) => concerns(change));
 
   function within(db: Database, changedTeams: Set<string>): TeamTransaction {
-    const store: TeamTransaction['store'] = async (change, alongside) => {
-      await storePatch(db, change, alongside);
-      for (const listener of listeners) await listener(db, change);
+    async function lock(teamId: string) {
+      const team = await db
+        .selectFrom('teams')
+        .select('revision')
+        .where('id', '=', teamId)
+        .forNoKeyUpdate()
+        .executeTakeFirst();
+      return team?.revision ?? refuse('not_found');
+    }
+    async function store(change: TeamChange) {
+      if (!(await storePatch(db, change))) throw new Error('A team changed while it was locked.');
+      for (const { listener } of listenersOf(change)) await listener(db, change);
       changedTeams.add(change.before.team.id);
-    };
+    }
     return {
       db,
+      lock,
       store,
       async open(teamId, selection) {
-        const team = await db
-          .selectFrom('teams')
-          .select('revision')
-          .where('id', '=', teamId)
-          .forNoKeyUpdate()
-          .executeTakeFirst();
-        const revision = (team ?? refuse('not_found')).revision + 1;
+        const revision = (await lock(teamId)) + 1;
         const state = await loadRows(db, teamId, selection);
         return { state, save: (patch, actor) => store({ before: state, patch, revision, actor }) };
       },
@@ -57,8 +69,15 @@ export function createTeamWriter(database: Database, signals: TeamSignals) {
   }
 
   return {
-    onChange(listener: ChangeListener) {
-      listeners.push(listener);
+    onChange(listener: ChangeListener, concerns: Concerns) {
+      listeners.push({ listener, concerns });
+    },
+
+    /** With no lock or transaction. False, with nothing stored, if it needs them after all. */
+    async storeAtOnce(change: TeamChange): Promise<boolean> {
+      const isStored = listenersOf(change).length === 0 && (await storePatch(database, change));
+      if (isStored) signals.announce(change.before.team.id);
+      return isStored;
     },
 
     async transaction<Result>(

@@ -8,19 +8,21 @@ import { mailedMembers, queueNotices } from './noticeQueue';
 // A run of edits, such as an import that moves half a season, makes one mail.
 const QUIET_SECONDS = 5;
 
-/** Queues what a change means for the members. Most changes mean nothing, and cost no query. */
-export async function queueNews(db: Database, { before, patch, actor }: TeamChange, now: string) {
-  const events = eventsBetween(before, applyPatch(before, patch), now);
-  if (events.length === 0) return;
+export function eventsOf({ before, patch }: TeamChange, now: string) {
+  return eventsBetween(before, applyPatch(before, patch), now);
+}
 
-  const teamId = before.team.id;
+/** Queues what a change means for the members. */
+export async function queueNews(db: Database, change: TeamChange, now: string) {
+  const events = eventsOf(change, now);
+  const teamId = change.before.team.id;
   const members = await mailedMembers(db)
     .select(['memberships.id', 'role', 'users.id as userId'])
     .where('teamId', '=', teamId)
     .execute();
   const notices = events.flatMap(event =>
     members
-      .filter(member => member.id !== actor?.id && concerns(event, member))
+      .filter(member => member.id !== change.actor?.id && concerns(event, member))
       .map(({ userId }) => ({
         teamId,
         userId,

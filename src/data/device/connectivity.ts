@@ -8,6 +8,14 @@ export function createConnectivity(serverAddress: string): Connectivity {
     reachabilityTest: async response => response.status === 200,
   });
   return {
-    onReconnect: listener => NetInfo.addEventListener(state => state.isConnected && listener()),
+    onReconnect(listener) {
+      // It also reports the state at hand, and each change of signal strength.
+      let known: string | undefined;
+      return NetInfo.addEventListener(({ type, isConnected }) => {
+        const network = isConnected ? type : 'none';
+        if (isConnected && known && known !== network) listener();
+        known = network;
+      });
+    },
   };
 }

@@ -23,6 +23,7 @@ import { requireRole } from '../../teamData/access';
 import { ALL_ROWS, loadRows, selectionFor } from '../../teamData/loadRows';
 import { performWrite } from '../../teamData/performWrite';
 import type { TeamTransaction } from '../../teamData/teamWriter';
+import { changesTeamOrRoster } from '../../teamData/teamWriter';
 
 const MATCHES_SHOWN = 6;
 
@@ -126,5 +127,5 @@ function addPageRoutes(api: Api, dependencies: Dependencies) {
 export function answerLinkRoutes(api: Api, dependencies: Dependencies) {
   addManagerRoutes(api, dependencies);
   addPageRoutes(api, dependencies);
-  dependencies.teams.onChange(followRoster);
+  dependencies.teams.onChange(followRoster, changesTeamOrRoster);
 }

@@ -7,34 +7,47 @@ import { sql } from 'kysely';
 import type { Database } from '../../db/database';
 import { forPhones } from '../../teamData/rowsAsJson';
 
-type ChangedRows = Omit<TeamChanges, 'attendance' | 'full'> & Pick<TeamState, 'attendance'>;
+type ChangedRows = Omit<TeamChanges, 'attendance' | 'full'> &
+  Pick<TeamState, 'attendance'> & { readers: string[] };
 
-/** What changed after `since`. One statement, so that the rows and the revision agree. */
-export async function readChanges(
-  db: Database,
-  teamId: string,
-  userId: string,
-  since: number,
-): Promise<TeamChanges> {
+/** One statement, so that the rows, the revision and who may read them agree. */
+async function readChanges(db: Database, teamId: string, since: number) {
   const isNewer = sql`revision > ${since}`;
   const { rows } = await sql<ChangedRows>`
-    SELECT revision, epoch,
+    SELECT revision, (SELECT epoch FROM sync_epoch LIMIT 1),
       CASE WHEN edited_revision > ${since} THEN ${forPhones.team} END AS team,
       ${forPhones.list('memberships', isNewer)} AS memberships,
       ${forPhones.list('matches', sql`${isNewer} AND edited_revision > ${since}`)} AS matches,
       ${forPhones.list('expenses', isNewer)} AS expenses,
       ${forPhones.attendance(isNewer)} AS attendance,
-      ARRAY(SELECT id FROM tombstones WHERE team_id = teams.id AND ${isNewer} AND ${since > 0}) AS deleted
-    FROM teams, (SELECT epoch FROM sync_epoch LIMIT 1) AS server
-    WHERE id = ${teamId}
-      AND EXISTS (SELECT FROM memberships WHERE team_id = teams.id AND user_id = ${userId} AND active)`.execute(
-    db,
-  );
-  const changed = rows[0] ?? refuse('not_found');
+      ARRAY(SELECT id FROM tombstones WHERE team_id = teams.id AND ${isNewer} AND ${since > 0}) AS deleted,
+      ARRAY(SELECT user_id FROM memberships WHERE team_id = teams.id AND active) AS readers
+    FROM teams WHERE id = ${teamId}`.execute(db);
+  const { readers, team, attendance, ...rest } = rows[0] ?? refuse('not_found');
   return {
-    ...changed,
-    full: since === 0,
-    team: changed.team ?? undefined,
-    attendance: packAttendance(changed.attendance),
+    readers,
+    changes: {
+      ...rest,
+      full: since === 0,
+      team: team ?? undefined,
+      attendance: packAttendance(attendance),
+    },
+  };
+}
+
+/** A change wakes all of a team's polls at once, and they share one read that starts after the last has asked. */
+export function createChangeReader(db: Database) {
+  const aboutToStart = new Map<string, ReturnType<typeof readChanges>>();
+
+  return async (teamId: string, userId: string, since: number): Promise<TeamChanges> => {
+    const key = `${teamId} ${since}`;
+    const start = () => {
+      aboutToStart.delete(key);
+      return readChanges(db, teamId, since);
+    };
+    const read = aboutToStart.get(key) ?? new Promise(setImmediate).then(start);
+    aboutToStart.set(key, read);
+    const { readers, changes } = await read;
+    return readers.includes(userId) ? changes : refuse('not_found');
   };
 }

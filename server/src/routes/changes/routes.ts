@@ -5,20 +5,12 @@ import { z } from 'zod';
 
 import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
-import { bearerHash } from '../../http/authentication';
-import { readChanges } from './readChanges';
+import { authenticate } from '../../http/authentication';
+import { createChangeReader } from './readChanges';
 
-// All that an idle poll costs: token, membership and revision in one prepared statement.
-const CHECK = `
-  SELECT user_id AS "userId", (SELECT epoch FROM sync_epoch LIMIT 1), (
-    SELECT teams.revision FROM teams JOIN memberships ON team_id = teams.id
-    WHERE teams.id = $3 AND user_id = access_tokens.user_id AND active)
-  FROM access_tokens WHERE hash = $1 AND expires_at > $2`;
-
-type Checked = { userId: string; epoch: string; revision: number | null };
-
-export function changeRoutes(api: Api, { pool, db, signals, clock }: Dependencies) {
+export function changeRoutes(api: Api, { db, signals, checkAccess }: Dependencies) {
   const limitRequests = api.rateLimit();
+  const readChanges = createChangeReader(db);
 
   api.get(
     '/teams/:teamId/changes',
@@ -42,19 +34,13 @@ export function changeRoutes(api: Api, { pool, db, signals, clock }: Dependencie
       // Watching starts before the check, so that a change between the two is not missed.
       const watch = query.wait > 0 ? signals.watch(teamId, query.wait * SECOND) : undefined;
       try {
-        const { rows } = await pool.query<Checked>({
-          name: 'poll',
-          text: CHECK,
-          values: [bearerHash(request), clock(), teamId],
-        });
-        const { userId, epoch, revision } = rows[0] ?? refuse('signed_out');
-        request.userId = userId;
+        const { userId, epoch, revision } = await authenticate(request, checkAccess, teamId);
         await limitRequests.call(api, request, reply);
 
         const since = resumeFrom(query, { epoch, revision: revision ?? refuse('not_found') });
         if (since === revision && !(await watch?.changed))
           return await reply.status(204).send(null);
-        return await readChanges(db, teamId, userId, since);
+        return await readChanges(teamId, userId, since);
       } finally {
         watch?.end();
       }

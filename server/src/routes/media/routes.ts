@@ -8,6 +8,7 @@ import { multipartBody } from '../../http/multipartBody';
 import { encodePicture } from '../../media/encodePicture';
 import { deleteStaleUploads, pictureUrl, storeUpload } from '../../media/pictures';
 import { trackPictures } from '../../media/trackPictures';
+import { changesTeamOrRoster } from '../../teamData/teamWriter';
 
 const MAX_MEGABYTES = 10;
 const REQUESTS_PER_UPLOAD = 20;
@@ -23,7 +24,7 @@ const uploadForm = z.object({
 });
 
 export function mediaRoutes(api: Api, { db, teams, jobs, settings, clock }: Dependencies) {
-  teams.onChange(trackPictures(settings.PUBLIC_URL));
+  teams.onChange(trackPictures(settings.PUBLIC_URL), changesTeamOrRoster);
   jobs.repeat('deleteStaleUploads', '40 3 * * *', () => deleteStaleUploads(db, clock()));
 
   api.post(
