@@ -1,7 +1,5 @@
-import { columnChoices, IMPORT_LIMITS, importAnswers } from '@turnout/core/imports/preview';
+import { columnChoices, importAnswers } from '@turnout/core/imports/preview';
 import { line } from '@turnout/core/model/fields';
-import { refuse } from '@turnout/core/refusal';
-import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 /** Text that is no JSON is left for the schema to refuse. */
@@ -22,22 +20,3 @@ export const importForm = z.object({
   answers: z.preprocess(fromJson, importAnswers.optional()).optional(),
   columns: z.preprocess(fromJson, columnChoices.optional()).optional(),
 });
-
-const { bytes, megabytes } = IMPORT_LIMITS;
-
-/** A multipart request's fields by name, in whatever order they come, with a file as its bytes. */
-export async function readParts(request: FastifyRequest): Promise<Record<string, unknown>> {
-  const { RequestFileTooLargeError } = request.server.multipartErrors;
-  const limits = { fileSize: bytes, fieldSize: bytes, files: 1, parts: 6 };
-  const fields = new Map<string, unknown>();
-  try {
-    for await (const part of request.parts({ limits })) {
-      if (part.type === 'field' && part.valueTruncated) throw new RequestFileTooLargeError();
-      fields.set(part.fieldname, part.type === 'file' ? await part.toBuffer() : part.value);
-    }
-  } catch (error) {
-    if (error instanceof RequestFileTooLargeError) refuse('file_too_large', { megabytes });
-    refuse('bad_request');
-  }
-  return Object.fromEntries(fields);
-}

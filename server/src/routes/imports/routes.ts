@@ -1,15 +1,17 @@
-import { importPreview } from '@turnout/core/imports/preview';
+import { IMPORT_LIMITS, importPreview } from '@turnout/core/imports/preview';
 import { refuse } from '@turnout/core/refusal';
 
 import type { Dependencies } from '../../dependencies';
 import { teamParams, type Api } from '../../http/api';
+import { multipartBody } from '../../http/multipartBody';
 import { createPreviewThread } from '../../importing/thread/previewThread';
 import { requireRole } from '../../teamData/access';
 import { ALL_ROWS, loadRows } from '../../teamData/loadRows';
-import { importForm, readParts } from './form';
+import { importForm } from './form';
 
 export function importRoutes(api: Api, { db, clock }: Dependencies) {
   const thread = createPreviewThread();
+  const readForm = multipartBody(IMPORT_LIMITS.megabytes);
   api.addHook('onClose', thread.stop);
 
   api.post(
@@ -25,7 +27,7 @@ export function importRoutes(api: Api, { db, clock }: Dependencies) {
       async preValidation(request) {
         const params = teamParams.safeParse(request.params).data ?? refuse('not_found');
         await requireRole(db, request.userId, params, 'manager');
-        if (request.isMultipart()) Object.assign(request, { body: await readParts(request) });
+        await readForm(request);
       },
     },
     async ({ params, body }) => {
