@@ -6,8 +6,8 @@ import { brief, lines } from '../support/schedules';
 import { startScratchServer } from '../support/scratchServer';
 
 const ROWS = lines(
-  'Match No,Date,Time,Home,Away,Result',
-  '1,01/02/2020,15:00,Thursday FC,Atlético,2-1',
+  'Match No,Date,Time,Home,Away,Result,End',
+  '1,01/02/2020,15:00,Thursday FC,Atlético,2-1,15:50',
   '2,01/02/2020,15:00,City,Albion,0-3',
   '3,08/02/2020,15:00,City,Thursday FC,',
 );
@@ -33,7 +33,8 @@ test('a preview saves nothing, its matches post as they are, and then it has non
   assert.deepEqual(await manager.call('GET', `${path}/matches`), { items: [] });
 
   for (const match of first.matches) {
-    const { id } = await manager.call('POST', `${path}/matches`, match);
+    const { id, durationMin } = await manager.call('POST', `${path}/matches`, match);
+    assert.equal(durationMin, match.isHome ? 50 : 90);
     if ('teamScore' in match) await manager.call('POST', `/matches/${id}/result`, match);
   }
   const { body: second } = await send(manager, path, { file, ...CHOICES });
@@ -51,11 +52,21 @@ test('only a manager may ask, and bad forms are refused with their cause', async
     [manager, { file: ROWS, answers: '{"time":"25:00"}' }, 422, /^answers.time/],
     [manager, { file: ROWS, columns: '{"date":-1}' }, 422, /^columns.date/],
     [manager, { file: 'Dear all, see you on Thursday' }, 422, /no dates/],
-    [manager, { file: new Blob([huge]) }, 413, /over 5 MB/],
     [manager, { file: huge }, 413, /over 5 MB/],
   ]) {
     const reply = await send(person, path, form);
     assert.equal(reply.status, status);
     assert.match(reply.body.message, cause);
   }
+});
+
+test('a file at the limit is read, and one a byte over is refused', async () => {
+  const { manager, path } = await setUpTeam(server.backend);
+  const ofSize = bytes => ({
+    ...CHOICES,
+    file: new Blob([ROWS, '\n'.repeat(bytes - Buffer.byteLength(ROWS))]),
+  });
+  const limit = 5 * 1024 * 1024;
+  assert.equal((await send(manager, path, ofSize(limit))).body.matches.length, 2);
+  assert.equal((await send(manager, path, ofSize(limit + 1))).status, 413);
 });

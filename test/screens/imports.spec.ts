@@ -22,9 +22,9 @@ test('imports', async ({ server, openPhone }) => {
   await shoot(page, 'import-fixtures');
   await chooseFile(page, [
     'No,Date,Time,Home,Away,Venue,Result,Competition',
-    '1,03/12/2026,20:00,Thursday FC,River Rovers,Mill Lane,2-1,League',
+    '1,03/12/2026,20:00-20:50,Thursday FC,River Rovers,Mill Lane,2-1,League',
     '2,03/12/2026,20:00,Dock Street,Old Oak,The Docks,0-3,League',
-    '3,10/12/2026,20:30,Atlético Norte Veterans and Reserves,Thursday FC,Park Dome,3-0,Cup',
+    '3,10/12/2026,20:30,Atlético Norte Veterans and Reserves,Thursday FC,Park Dome,03-Jan,Cup',
     '4,04/02/2027,20:00,River Rovers,Thursday FC,Riverside,,League',
     '5,TBC,,Old Oak,Thursday FC,Oak Common,,League',
     '6,11/03/2027,20:00,Thursday FC,Dock Street,Mill Lane,,League',

@@ -143,3 +143,14 @@ test('keeps repeats within bounds', async () => {
     code: 'too_many_rows',
   });
 });
+
+test('cuts titles at a dot where one team stands in most of them', async () => {
+  const file = calendarOf(
+    event('DTSTART:20270213T150000Z', 'SUMMARY:Thursday FC · Saint-Denis'),
+    event('DTSTART:20270220T150000Z', 'SUMMARY:City · Thursday FC'),
+  );
+  assert.deepEqual(await reading(file), [
+    '2027-02-13 15:00 H Saint-Denis',
+    '2027-02-20 15:00 A City',
+  ]);
+});

@@ -35,6 +35,29 @@ test('settles day or month first for the whole file, or asks', async () => {
   assert.deepEqual(await reading(against('13/02/2027 15:00', '02/20/2027 15:00')), ['? dateOrder']);
 });
 
+test('reads a two-digit year at the start where the dates bear it out, or asks', async () => {
+  const march = atHome('2027-03-16 15:00', '2027-03-23 15:00');
+  assert.deepEqual(await reading(against('27-03-16 15:00', '27-03-23 15:00')), march);
+  assert.deepEqual(await reading(against('16-03-27 15:00', '23-03-27 15:00')), march);
+  assert.deepEqual(await reading(against('26/03/27 15:00')), atHome('2027-03-26 15:00'));
+
+  const open = against('27-03-26 15:00');
+  assert.deepEqual((await preview(open)).questions[0].options, ['dayFirst', 'yearFirst']);
+  assert.deepEqual(
+    await reading(open, { answers: { dateOrder: 'yearFirst' } }),
+    atHome('2027-03-26 15:00'),
+  );
+});
+
+test('asks about 8:00 and 9:00, unless another time shows them to be mornings', async () => {
+  assert.deepEqual(await reading(against('13/2/2027 8:00', '20/2/2027 9:00')), ['? hours']);
+  for (const other of ['09:30', '11:00', '15:00'])
+    assert.deepEqual(
+      await reading(against('13/2/2027 9:00', `20/2/2027 ${other}`)),
+      atHome('2027-02-13 09:00', `2027-02-20 ${other}`),
+    );
+});
+
 test('asks for a missing year, and carries the season over New Year', async () => {
   const file = against('12 Dec 15:00', '9 Jan 15:00', '14 Nov 15:00');
   assert.deepEqual((await preview(file)).questions, [
@@ -129,6 +152,16 @@ test("asks which opponents are ours in a sheet with a column for each of a club'
     'Date,Firsts,,Veterans,',
     '2027-02-13,Rovers,H,City,A',
     '2027-02-20,City,A,Albion,H',
+  );
+  assert.deepEqual(await reading(file), ['? columns']);
+});
+
+test('does not take two columns of referees for the teams', async () => {
+  const file = lines(
+    '2027-02-13 15:00,Thursday FC,Rovers,Ana Lima,Dev Rao',
+    '2027-02-13 15:00,City,Albion,Emre Kaya,Jo Park',
+    '2027-02-14 15:00,United,Town,Dev Rao,Sam Cole',
+    '2027-02-14 15:00,Athletic,Wanderers,Lea Roth,Max Bell',
   );
   assert.deepEqual(await reading(file), ['? columns']);
 });

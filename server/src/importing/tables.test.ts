@@ -225,6 +225,7 @@ test('refuses what is no schedule, and names the cause', async () => {
     ['file_damaged', 'BEGIN:VCALENDAR\nBEGIN:VEVENT\nSUMMARY:A vs B'],
     ['quote_unclosed', CLEAN.replace('Dock', '"Dock')],
     ['schedule_without_dates', lines('match,club,player,minute', '45001,Rovers,Dev Rao,24')],
+    ['schedule_without_dates', lines('Round,Home,Away', '1,Rovers,City', '2,March Town,Rovers')],
     ['schedule_without_teams', lines('Date,Description,Amount', '13/01/2027,Pitch hire,40.00')],
     ['unpacked_too_large', workbookOf({ Season: [['x'.repeat(5_300_000)]] })],
     ['too_many_rows', workbookOf({ Season: [] }, { 'xl/worksheets/0.xml': far })],
@@ -243,4 +244,22 @@ test('keeps the start of a name out of the date before it', async () => {
     '2027-02-13 10:30 A Sun Valley',
     '2027-02-20 15:00 A Mt Eden',
   ]);
+});
+
+test("keeps a heading's date past lines of details, and reports a row with another date", async () => {
+  const file = lines(
+    ';Saturday, 13.02.2027;;;',
+    '1;Rovers;City;13:00;',
+    'Dock Street;;;;',
+    '2;Thursday FC;Albion;15:00;',
+    ';Saturday, 20.02.2027;;;',
+    '3;City;Thursday FC;13:00;24.02.2027 19:00',
+    '4;Albion;Rovers;15:00;',
+  );
+  assert.deepEqual(await reading(file), ['2027-02-13 15:00 H Albion', '! bad_date']);
+});
+
+test('takes the first day of 1900 or 1970 for no date', async () => {
+  const file = lines('Date,Opponent', '01/01/1900 15:00,Rovers', '1970-01-01 01:00,City');
+  assert.deepEqual(await reading(file), ['! no_date', '! no_date']);
 });

@@ -9,6 +9,8 @@ export const IMPORT_LIMITS = { megabytes: MEGABYTES, bytes: MEGABYTES * 1024 * 1
 export const COLUMN_ROLES = [
   'date',
   'time',
+  'end',
+  'duration',
   'home',
   'away',
   'title',
@@ -44,7 +46,7 @@ export function areEnough(columns: ColumnChoices): boolean {
 export const importAnswers = z
   .strictObject({
     sheet: z.string(),
-    dateOrder: z.enum(['dayFirst', 'monthFirst']),
+    dateOrder: z.enum(['dayFirst', 'monthFirst', 'yearFirst']),
     year: z.coerce
       .string()
       .regex(/^20\d\d$/)
@@ -71,6 +73,7 @@ export type Question = z.infer<typeof question>;
 const importedMatch = z.object({
   opponent: z.string(),
   startsAt: z.string(),
+  durationMin: z.int().optional(),
   isHome: z.boolean(),
   venueName: z.string(),
   importId: z.string().optional(),
@@ -94,21 +97,25 @@ export type MatchUpdate = z.infer<typeof matchUpdate>;
 const skippedRow = z.object({
   row: z.int().describe('Counted from 1; in a calendar, the event'),
   text: z.string(),
-  reason: z.enum([
-    'no_date',
-    'bad_date',
-    'no_time',
-    'bad_time',
-    'no_opponent',
-    'bye',
-    'postponed',
-    'cancelled',
-    'not_a_match',
-    'similar_name',
-    'extra_cells',
-    'odd_repeat',
-    'duplicate',
-  ]),
+  reason: z
+    .enum([
+      'no_date',
+      'bad_date',
+      'no_time',
+      'bad_time',
+      'no_opponent',
+      'bye',
+      'postponed',
+      'cancelled',
+      'not_a_match',
+      'similar_name',
+      'extra_cells',
+      'odd_repeat',
+      'duplicate',
+      'second_date',
+      'bad_score',
+    ])
+    .describe('With the last two, only that part of the row is skipped'),
 });
 export type SkippedRow = z.infer<typeof skippedRow>;
 export type SkipReason = SkippedRow['reason'];

@@ -8,6 +8,8 @@ export type Clock = {
   /** Written like 7:30, which people also write for the evening. */
   isBare: boolean;
   zone?: string;
+  /** Of a span such as 20:30-22:00. */
+  end?: Clock;
 };
 
 const reading = (name: string) =>
@@ -34,14 +36,21 @@ function clockOf(groups: Partial<Record<string, string>>): Clock | undefined {
   return { hour: (hour % 12) + ((half === 'p') === crossesNoon ? 0 : 12), minute, isBare: false };
 }
 
-/** The time, or the start of the span, in folded text, and the text without it. */
+function endOf({ endHour, endMinute = '00', endUnit }: Partial<Record<string, string>>) {
+  return endHour
+    ? clockOf({ startHour: endHour, startMinute: endMinute, startUnit: endUnit })
+    : undefined;
+}
+
+/** The time or the span in folded text, and the text without it. */
 export function takeClock(text: string): { clock?: Clock; rest: string } {
   const { zone, rest } = takeZone(
     text.replace(/\((?![a-z]{2,4}\)|utc|gmt|\d)[^()]*\)/g, ' ').trim(),
   );
-  const found = CLOCK.exec(rest);
-  const clock = found?.groups && clockOf(found.groups);
-  return clock ? { clock: { ...clock, zone }, rest: rest.replace(CLOCK, ' ') } : { rest };
+  const groups = CLOCK.exec(rest)?.groups ?? {};
+  const clock = clockOf(groups);
+  if (!clock) return { rest };
+  return { clock: { ...clock, zone, end: endOf(groups) }, rest: rest.replace(CLOCK, ' ') };
 }
 
 /** A spreadsheet stores a time as a part of one day. */
@@ -55,6 +64,9 @@ export function readClock(cell: string): Clock | undefined {
   const { clock, rest } = takeClock(fold(cell));
   return /\d/.test(rest) ? undefined : clock;
 }
+
+/** Matches start at round minutes, which tells 20:15 from the score 20:17. */
+export const isLikelyKickOff = (cell: string) => (readClock(cell)?.minute ?? 1) % 5 === 0;
 
 /** A cell that is known to hold a time, where 2030, 20 and 0.85 are times too. */
 export function readTime(cell: string): Clock | undefined {

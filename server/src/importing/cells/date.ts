@@ -2,7 +2,7 @@ import { fold } from '@turnout/core/wording/spelling';
 import { addDaysToDate } from '@turnout/core/time/zone';
 
 import { MONTHS, readWeekdays } from './calendarNames';
-import { clockOfFraction, takeClock, type Clock } from './clock';
+import { clockOfFraction, readTime, takeClock, type Clock } from './clock';
 import { anyOf, isBlank, isOneOf } from './words';
 
 /** A date as one cell has it. What it leaves open is settled for the whole file. */
@@ -13,6 +13,8 @@ export type WrittenDate = {
   year?: number;
   /** Written like 03/04, so that `day` and `month` may be the other way round. */
   isSwappable: boolean;
+  /** Written like 27-03-16, so that `day` and `year` may be the other way round too. */
+  mayOpenWithYear: boolean;
   weekdays?: number[];
   clock?: Clock;
   /** How many words of the cell belong to no date or time. */
@@ -74,6 +76,7 @@ export function readDate(cell: string): WrittenDate | undefined {
       month: MONTHS.get(month) ?? Number(month),
       year: year ? Number(year.padStart(4, century)) : undefined,
       isSwappable,
+      mayOpenWithYear: isSwappable && day.length === 2 && year?.length === 2,
       weekdays: words.map(readWeekdays).find(Boolean),
       clock,
       strayWords: stray.length,
@@ -81,6 +84,15 @@ export function readDate(cell: string): WrittenDate | undefined {
   }
   return undefined;
 }
+
+/** With no header to vouch for them, 2-1, 12.50 and 46100 are a score, a price and a number. */
+export function readSureDate(cell: string): WrittenDate | undefined {
+  const date = /^\d+(?: ?[-.,] ?\d+)?$/.test(cell) ? undefined : readDate(cell);
+  return date?.strayWords === 0 ? date : undefined;
+}
+
+/** The time in a cell that is known to hold one, perhaps after a date. */
+export const readTimeOfDay = (cell: string) => readTime(cell) ?? readDate(cell)?.clock;
 
 /** As `2027-03-14`, if there is such a day. */
 export function plainDateOf(year: number, month: number, day: number): string | undefined {

@@ -1,11 +1,11 @@
 import { IMPORT_LIMITS, type ColumnRole } from '@turnout/core/imports/preview';
 import ICAL from 'ical.js';
 
-import { parseEvents, textOf, timeOf } from './events';
+import { parseEvents, textOf, timeOf, valueOf } from './events';
 import { repeatsOf } from './repeats';
 import { refuseTooManyRows, rowOf, type Row, type Sheet } from './sheet';
 
-const ROLES: ColumnRole[] = ['date', 'timeZone', 'title', 'venue', 'id'];
+const ROLES: ColumnRole[] = ['date', 'timeZone', 'title', 'venue', 'id', 'duration'];
 
 /** The date cell and the zone cell. A zone that only the file describes is turned into UTC here. */
 function startCells(start: ICAL.Time | undefined, event: ICAL.Component): string[] {
@@ -15,6 +15,12 @@ function startCells(start: ICAL.Time | undefined, event: ICAL.Component): string
   const written = time.toString().slice(0, 16).replace('T', ' ');
   if (time.zone === utcTimezone) return [`${written} UTC`, ''];
   return [written, String(event.getFirstProperty('dtstart')?.getParameter('tzid') ?? '')];
+}
+
+function durationCell(event: ICAL.Component): string {
+  const [start, end] = [timeOf(event, 'dtstart'), timeOf(event, 'dtend')];
+  const length = start && end ? end.subtractDateTz(start) : valueOf(event, 'duration');
+  return length instanceof ICAL.Duration ? `${length.toSeconds() / 3600} hours` : '';
 }
 
 /** A repeat is known by the time that it first had, also once it has been moved. */
@@ -29,7 +35,12 @@ function rowsOf(events: ICAL.Component[], now: string): Row[] {
   events.forEach((event, index) => {
     function add(start: ICAL.Time | undefined, id: string, flaw?: Row['flaw']) {
       if (rows.length === IMPORT_LIMITS.rows) refuseTooManyRows();
-      const details = [textOf(event, 'summary'), textOf(event, 'location'), id];
+      const details = [
+        textOf(event, 'summary'),
+        textOf(event, 'location'),
+        id,
+        durationCell(event),
+      ];
       const cells = [...startCells(start, event), ...details, textOf(event, 'status')];
       rows.push({ ...rowOf(index + 1, cells), flaw });
     }

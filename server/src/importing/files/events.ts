@@ -31,12 +31,16 @@ export function parseEvents(text: string): ICAL.Component[] {
 export const textOf = (event: ICAL.Component, name: string) =>
   String(event.getFirstPropertyValue(name) ?? '');
 
-/** Nothing if the time is missing or malformed. */
-export function timeOf(event: ICAL.Component, name: string): ICAL.Time | undefined {
+/** Nothing if the value is missing or malformed. */
+export function valueOf(event: ICAL.Component, name: string) {
   try {
-    const value = event.getFirstPropertyValue(name);
-    return value instanceof ICAL.Time ? value : undefined;
+    return event.getFirstPropertyValue(name);
   } catch {
     return undefined;
   }
+}
+
+export function timeOf(event: ICAL.Component, name: string): ICAL.Time | undefined {
+  const value = valueOf(event, name);
+  return value instanceof ICAL.Time ? value : undefined;
 }

@@ -2,8 +2,14 @@ import { IMPORT_LIMITS, type ColumnRole, type SkipReason } from '@turnout/core/i
 import { tidy } from '@turnout/core/wording/spelling';
 import { refuse } from '@turnout/core/refusal';
 
-/** `flaw` is set when the row cannot be trusted, whatever its cells say. */
-export type Row = { number: number; cells: string[]; flaw?: SkipReason };
+export type Row = {
+  number: number;
+  cells: string[];
+  /** Set when the row cannot be trusted, whatever its cells say. */
+  flaw?: SkipReason;
+  /** Its cells name the teams and sides as they were in the first leg. */
+  isReturnLeg?: boolean;
+};
 
 /** What every kind of file is read into. A calendar also knows what each of its columns holds. */
 export type Sheet = { name: string; rows: Row[]; roles?: ColumnRole[] };

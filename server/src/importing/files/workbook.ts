@@ -1,6 +1,6 @@
 import { IMPORT_LIMITS } from '@turnout/core/imports/preview';
 import { refuse } from '@turnout/core/refusal';
-import { MINUTE } from '@turnout/core/time/instants';
+import { HOUR, millisecondsBetween, MINUTE } from '@turnout/core/time/instants';
 import { Unzip, UnzipInflate, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 
@@ -53,9 +53,14 @@ function gridSize(xml: string): number {
 /** Dates arrive as the wall time in UTC, and a time alone as one on the first day of Excel's era. */
 function cellText(value: unknown): string {
   if (!(value instanceof Date)) return String(value ?? '');
-  const written = new Date(Math.round(value.getTime() / MINUTE) * MINUTE).toJSON() ?? '';
+  const written = new Date(Math.round(value.getTime() / MINUTE) * MINUTE).toJSON();
+  if (!written) return '';
   const [date, time] = [written.slice(0, 10), written.slice(11, 16)];
-  if (date < '1905') return time.replace(/^0/, '');
+  if (date < '1905') {
+    // A score such as 31:28 is kept as that many hours and minutes.
+    const hours = millisecondsBetween(date < '1904' ? '1899-12-30' : '1904-01-01', written) / HOUR;
+    return `${Math.floor(hours)}${time.slice(2)}`;
+  }
   return time === '00:00' ? date : `${date} ${time}`;
 }
 

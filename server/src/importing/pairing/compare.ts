@@ -12,9 +12,9 @@ type Changes = MatchUpdate['changes'];
 
 /** What the file leaves out stays, and so do the manager's words for the opponent and the venue. */
 function changesTo(existing: Match, { match, isSideKnown }: Fixture): Changes {
-  const { startsAt, opponent, venueName, isHome } = match;
+  const { startsAt, durationMin, opponent, venueName, isHome } = match;
   return {
-    ...(startsAt !== existing.startsAt && { startsAt }),
+    ...(startsAt !== existing.startsAt && { startsAt, ...(durationMin && { durationMin }) }),
     ...(!areAlike(nameKey(opponent), nameKey(existing.opponent)) && { opponent }),
     ...(!nameKey(existing.venueName).includes(nameKey(venueName)) && { venueName }),
     ...(isSideKnown && isHome !== existing.isHome && { isHome }),

@@ -1,4 +1,4 @@
-import { readFigure, readScore, type Score } from '../cells/score';
+import { countSets, readFigure, readScore, type Score } from '../cells/score';
 import { isNo, isYes, sideReaderFor, type Side } from '../cells/side';
 import { readOpponent, readTitle, takeBrackets, type Names } from '../cells/title';
 import type { Row } from '../files/sheet';
@@ -13,8 +13,8 @@ export type Matchup = {
   names?: Names;
   firstSide?: Side;
   ourSide?: Side;
-  /** `first` says whose figure comes first, if the file does. */
-  score?: { figures: Score; first?: 'named' | 'home' | 'ours' };
+  /** `first` says whose figure comes first, if the file does. `isCounted`: from each set's points. */
+  score?: { figures: Score; first?: 'named' | 'home' | 'ours'; isCounted?: boolean };
 };
 
 function scoreIn(table: Table, { row, names }: Matchup, inTitle?: Score): Matchup['score'] {
@@ -26,14 +26,17 @@ function scoreIn(table: Table, { row, names }: Matchup, inTitle?: Score): Matchu
     const [one, other] = roles.map(role => readFigure(cellOf(table, row, role)));
     if (one !== undefined && other !== undefined) return { figures: [one, other], first };
   }
-  const figures = readScore(cellOf(table, row, 'score')) ?? inTitle;
-  return figures && { figures, first: names?.[0] ? 'named' : undefined };
+  const written = readScore(cellOf(table, row, 'score')) ?? inTitle;
+  const figures = written ?? countSets(cellOf(table, row, 'score'));
+  return figures && { figures, first: names?.[0] ? 'named' : undefined, isCounted: !written };
 }
 
 export function readMatchups(table: Table): Matchup[] {
   const { rows, layout, headers } = table;
   const sideOf = sideReaderFor([...headers, ...rows.map(row => cellOf(table, row, 'side'))]);
   const asksIfHome = headerRank(headerOf(table, 'side'), 'side') === 1;
+  // Between two teams, a column of "@" is left empty where the first is at home.
+  const marksVisits = 'team' in layout && rows.some(row => cellOf(table, row, 'side') === '@');
   const scored = (matchup: Matchup, inTitle?: Score) => ({
     ...matchup,
     score: scoreIn(table, matchup, inTitle),
@@ -41,6 +44,7 @@ export function readMatchups(table: Table): Matchup[] {
 
   function statedSide(row: Row): Side | undefined {
     const [side, venue] = [cellOf(table, row, 'side'), cellOf(table, row, 'venue')];
+    if (marksVisits && !side) return 'home';
     if (asksIfHome && (isYes(side) || isNo(side))) return isYes(side) ? 'home' : 'away';
     return sideOf(side) ?? (venue.length > 1 ? sideOf(venue) : undefined);
   }

@@ -1,6 +1,6 @@
 import { readWeekdays } from '../cells/calendarNames';
-import { readTime } from '../cells/clock';
-import { readDate } from '../cells/date';
+import { readDate, readTimeOfDay } from '../cells/date';
+import { readDuration } from '../cells/duration';
 import { isBlank } from '../cells/words';
 import { readZone, zoneOfHeader } from '../cells/zone';
 import type { Row } from '../files/sheet';
@@ -34,14 +34,16 @@ export function readMoments(table: Table, matchups: Matchup[]) {
     const [timeCell, zoneCell] = [cellOf(table, row, 'time'), cellOf(table, row, 'timeZone')];
     const date = readDate(dateCell);
     if (date) date.weekdays ??= readWeekdays(cellOf(table, row, 'weekday'));
-    const written = timeCell ? (readTime(timeCell) ?? readDate(timeCell)?.clock) : date?.clock;
+    const written = timeCell ? readTimeOfDay(timeCell) : date?.clock;
     const zone = written?.zone ?? (isBlank(zoneCell) ? headerZone : readZone(zoneCell));
     // Exports write midnight for "no time yet". In UTC it is an evening in the Americas.
     const isMidnight = written?.hour === 0 && written.minute === 0;
     const isTimeLeftEmpty = 'time' in table.layout && !timeCell;
     const clock = isMidnight && (zone !== 'UTC' || isTimeLeftEmpty) ? undefined : written;
     const isTimeUnreadable = !written && /\d/.test(timeCell);
-    return { row, dateCell, timeCell, zoneCell, date, clock, zone, isTimeUnreadable };
+    const end = readTimeOfDay(cellOf(table, row, 'end')) ?? clock?.end;
+    const length = readDuration(cellOf(table, row, 'duration'));
+    return { row, dateCell, timeCell, zoneCell, date, clock, zone, isTimeUnreadable, end, length };
   });
 }
 

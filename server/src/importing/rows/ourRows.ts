@@ -8,6 +8,7 @@ import { readStatus, type Status } from '../cells/status';
 import { isBlank, isBye, isOtherEvent } from '../cells/words';
 import type { Row } from '../files/sheet';
 import { cellOf, headerOf, type Table } from '../table/findTable';
+import { namesWinner } from '../table/headers';
 import { areAlike } from './likeness';
 import type { Matchup } from './matchups';
 import { isTeamName, type ListedTeam } from './ourTeam';
@@ -24,10 +25,20 @@ export type OurRow = {
   competition: string;
   importId?: string;
   status?: Status;
-  score?: { figures: Score; first?: 'ours' | 'theirs' | 'home'; outcome?: 'win' | 'loss' };
+  score?: {
+    figures: Score;
+    first?: 'ours' | 'theirs' | 'home';
+    outcome?: 'win' | 'loss';
+    isCounted?: boolean;
+  };
+  /** What stands where the score should, whether or not it could be read. */
+  scoreText: string;
 };
 
 const TELLING_ROLES: ColumnRole[] = ['date', 'time', 'home', 'away', 'title', 'team', 'opponent'];
+const SCORE_ROLES: ColumnRole[] = ['score', 'homeScore', 'awayScore', 'teamScore', 'opponentScore'];
+
+const listsWinnerFirst = (table: Table) => namesWinner(headerOf(table, 'team'));
 
 function venueOf(table: Table, row: Row): string {
   const [venue, pitch] = [cellOf(table, row, 'venue'), cellOf(table, row, 'pitch')];
@@ -53,7 +64,10 @@ function flawOf(opponent: string | undefined, eventType: string): SkipReason | u
 
 function scoreSeenFrom(place: number, table: Table, matchup: Matchup): OurRow['score'] {
   const { row, names, firstSide, ourSide, score } = matchup;
-  if (!score) return undefined;
+  // A return leg's score may be in the order of either leg.
+  if (!score || row.isReturnLeg) return undefined;
+  if (listsWinnerFirst(table))
+    return { ...score, first: undefined, outcome: place === 0 ? 'win' : 'loss' };
   const hasOpponentColumn = 'opponent' in table.layout;
   const named = place === 0 ? 'ours' : 'theirs';
   // "Us vs Them (A)" is not in the home-first order that a score beside it may be in.
@@ -64,7 +78,7 @@ function scoreSeenFrom(place: number, table: Table, matchup: Matchup): OurRow['s
     readOutcome(cellOf(table, row, 'score')) ?? readOutcome(cellOf(table, row, 'outcome'));
   const first = score.first === 'named' ? named : score.first;
   return {
-    figures: score.figures,
+    ...score,
     first: isOrderOpen ? undefined : first,
     outcome: isOurView ? outcome : undefined,
   };
@@ -88,12 +102,15 @@ function seenFrom(place: number, table: Table, matchup: Matchup): OurRow {
     importId: idOf(cell('id')),
     status: readStatus(...row.cells, ...ticked),
     score: scoreSeenFrom(place, table, matchup),
+    scoreText: SCORE_ROLES.map(cell)
+      .filter(text => /\d/.test(text))
+      .join(' '),
   };
 }
 
 /** A file with a team and an opponent column may list each match once for either team. */
 function withoutMirrors(table: Table, placed: { matchup: Matchup; place: number }[]) {
-  if (!('team' in table.layout)) return placed;
+  if (!('team' in table.layout) || listsWinnerFirst(table)) return placed;
   const meeting = ({ matchup: { row, names }, place }: (typeof placed)[number]) =>
     `${cellOf(table, row, 'date')} ${names?.[1 - place]}`;
   const own = new Set(placed.filter(({ place }) => place === 0).map(meeting));

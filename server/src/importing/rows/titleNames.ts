@@ -1,5 +1,5 @@
 import { cutsAt, type Names, type Title } from '../cells/title';
-import { isMatchWord } from '../cells/words';
+import { isLabel, isMatchWord } from '../cells/words';
 
 const ASIDE = / [-–—@] | at |, | (?=\()/g;
 
@@ -11,11 +11,15 @@ function withoutSharedWord(all: Names[][]): Names[][] {
   return all.map(cuts => cuts.map(([first, second]) => [first.slice(word.length), second]));
 }
 
-/** Some federations write "A-B", and names have hyphens too. One team in most titles bears it out. */
-function cutsAtHyphens(titles: Title[]): Names[][] | undefined {
-  const all = titles.map(({ text }) => cutsAt(text.split(', ')[0] ?? '', /-/g));
-  const recurs = [...countNames(all).values()].some(count => count > Math.max(1, all.length / 2));
-  return recurs ? all : undefined;
+/** "A · B" and "A-B" are cut at marks that labels and names have too. One team in most titles bears it out. */
+function cutsAtWeakMarks(titles: Title[]): Names[][] | undefined {
+  return [/ [·•|] /g, /-/g]
+    .map(mark => titles.map(({ text }) => cutsAt(text.split(', ')[0] ?? '', mark)))
+    .find(all =>
+      [...countNames(all)].some(
+        ([name, count]) => !isLabel(name) && count > Math.max(1, all.length / 2),
+      ),
+    );
 }
 
 function countNames(all: Names[][]): Map<string, number> {
@@ -33,7 +37,9 @@ export function namesInTitles(titles: Title[]): (Names | undefined)[] {
   const given = titles.map(({ cuts, isVague }) =>
     isVague && usesWords ? cuts.filter(names => names.every(name => known.has(name))) : cuts,
   );
-  const all = withoutSharedWord(given.flat().length > 0 ? given : (cutsAtHyphens(titles) ?? given));
+  const all = withoutSharedWord(
+    given.flat().length > 0 ? given : (cutsAtWeakMarks(titles) ?? given),
+  );
   const counts = countNames(all);
   const weight = (names: Names) => names.reduce((sum, name) => sum + (counts.get(name) ?? 0), 0);
   const chosen = all.map(cuts => cuts.toSorted((a, b) => weight(b) - weight(a))[0]);

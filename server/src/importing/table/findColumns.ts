@@ -1,15 +1,17 @@
 import type { ColumnChoices, ColumnRole } from '@turnout/core/imports/preview';
 
 import { readWeekdays } from '../cells/calendarNames';
-import { readClock, readTime } from '../cells/clock';
-import { readDate } from '../cells/date';
-import { readOutcome, readScore } from '../cells/score';
+import { isLikelyKickOff, readClock } from '../cells/clock';
+import { readDate, readSureDate, readTimeOfDay } from '../cells/date';
+import { readDuration } from '../cells/duration';
+import { countSets, readOutcome, readScore } from '../cells/score';
 import { isNo, isYes, readSide } from '../cells/side';
 import { isLabel, isOtherEvent } from '../cells/words';
+import { zoneOfHeader } from '../cells/zone';
 import type { Row } from '../files/sheet';
 import { startCasting, type Casting, type Layout } from './casting';
 import { columnsOf, holds, namedAs, type Column } from './column';
-import { headerRank, isUnnamed, namesOtherMoment } from './headers';
+import { headerRank, isUnnamed, namesLoser, namesOtherMoment, namesWinner } from './headers';
 import {
   hasLetters,
   isFigure,
@@ -27,13 +29,10 @@ const mayBeKickOff = ({ header }: Column) =>
   !namesOtherMoment(header) && headerRank(header, 'score') < 0;
 
 function castKickOff({ byHeader, byCells, columnOf }: Casting) {
-  // With no header to vouch for them, 2-1, 12.50 and 46100 are a score, a price and a number.
-  const isDate = (cell: string) =>
-    !/^\d+(?: ?[-.,] ?\d+)?$/.test(cell) && readDate(cell)?.strayWords === 0;
-  byHeader('date', isDate, 0.3);
+  byHeader('date', readSureDate, 0.3);
   byCells('date', readDate, ({ header }) => headerRank(header, 'date') === 0, 0.2);
-  byCells('date', cell => isDate(cell) && !readScore(cell), mayBeKickOff, 0.5);
-  byCells('date', isDate, mayBeKickOff);
+  byCells('date', cell => readSureDate(cell) && !readScore(cell), mayBeKickOff, 0.5);
+  byCells('date', readSureDate, mayBeKickOff);
   byCells(
     'weekday',
     readWeekdays,
@@ -49,9 +48,17 @@ function castKickOff({ byHeader, byCells, columnOf }: Casting) {
     return clock?.zone && clock.hour > 0;
   };
   if (dates && holds(dates, isInstant)) return;
-  byHeader('time', cell => readTime(cell) ?? readDate(cell)?.clock, 0.2);
+  byHeader('time', readTimeOfDay, 0.2);
   if (!dates || !holds(dates, cell => readDate(cell)?.clock?.hour, 0.8))
-    byCells('time', cell => (readClock(cell)?.minute ?? 1) % 5 === 0, mayBeKickOff);
+    byCells('time', isLikelyKickOff, mayBeKickOff);
+}
+
+function castLength({ byHeader, cast, columnOf }: Casting) {
+  const zone = zoneOfHeader((columnOf('time') ?? columnOf('date'))?.header ?? '');
+  cast('end', free =>
+    namedAs(free, 'end', readTimeOfDay).find(({ header }) => zoneOfHeader(header) === zone),
+  );
+  byHeader('duration', readDuration);
 }
 
 function castTeams({ byHeader, byCells, castPair, has, cast, columnOf, free }: Casting) {
@@ -60,6 +67,12 @@ function castTeams({ byHeader, byCells, castPair, has, cast, columnOf, free }: C
   if (isOpen()) castPair(['home', 'away'], namedTeamColumns);
   if (isOpen()) byHeader('opponent', isName);
   if (isOpen()) byHeader('title', isTitle, 0.1);
+  if (isOpen())
+    castPair(['team', 'opponent'], others =>
+      [namesWinner, namesLoser].map(names =>
+        others.find(each => names(each.header) && holds(each, hasLetters)),
+      ),
+    );
   // A club's sheet has an opponent and a side for each of its teams. The manager must say which.
   const mayGuess = () => isOpen() && sides.length < 2;
   if (mayGuess()) cast('opponent', opponentBesideSide);
@@ -85,10 +98,13 @@ function castScores({ byHeader, byCells, castPair, has, layout: { home, away } }
   if (!has('homeScore')) byHeaders('teamScore', 'opponentScore');
   if (has('homeScore', 'teamScore')) return;
   byHeader('score', readScore, 0.3);
+  byHeader('score', countSets, 0.3);
   byCells('score', cell => readScore(cell) && !readClock(cell), hasNoHeader);
   if (has('score')) byHeader('outcome', readOutcome, 0.2);
   else if (home !== undefined && away !== undefined)
     castPair(['homeScore', 'awayScore'], free => scoreColumnsBeside(free, home, away));
+  // A spreadsheet turns 2-1 into a date. The column is kept so that its scores are reported as lost.
+  if (!has('homeScore')) byHeader('score', readDate, 0.3);
 }
 
 function castDetails({ byHeader, byCells, cast, layout: { away, opponent, title } }: Casting) {
@@ -109,6 +125,6 @@ function castDetails({ byHeader, byCells, cast, layout: { away, opponent, title 
 /** Tells the columns by their headers and by what they hold. The manager's `choices` come first. */
 export function findColumns(headers: string[], rows: Row[], choices: ColumnChoices): Layout {
   const casting = startCasting(columnsOf(headers, rows), choices);
-  for (const step of [castKickOff, castTeams, castScores, castDetails]) step(casting);
+  for (const step of [castKickOff, castLength, castTeams, castScores, castDetails]) step(casting);
   return casting.layout;
 }

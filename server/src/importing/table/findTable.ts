@@ -12,7 +12,8 @@ import type { Layout } from './casting';
 import { findColumns } from './findColumns';
 import { headerRank } from './headers';
 import { splitLine, withHeadingDates } from './looseRows';
-import { withOneMatchEach, withWholeKickOffs } from './reshape';
+import { withOneMatchEach, withSetsJoined, withWholeKickOffs } from './reshape';
+import { withReturnLegs } from './returnLegs';
 
 /** A sheet's data rows, and which column holds what. `headers` is empty if there is no choice in that. */
 export type Table = { name: string; headers: string[]; rows: Row[]; layout: Layout };
@@ -24,7 +25,9 @@ export const headerOf = (table: Table, role: ColumnRole) =>
   cellOf(table, { cells: table.headers }, role);
 
 const widthOf = (row: Row) => row.cells.filter(Boolean).length;
-const hasDate = (row: Row) => row.cells.some(cell => readDate(cell)?.strayWords === 0);
+// "Set 1" would be the first of September in Portuguese.
+const hasDate = (row: Row) =>
+  row.cells.some(cell => readDate(cell)?.strayWords === 0 && !/^set.?\d$/i.test(cell));
 
 function headerScore({ cells }: Row): number {
   const named = COLUMN_ROLES.filter(role => cells.some(cell => headerRank(cell, role) >= 0));
@@ -58,7 +61,8 @@ function dataUnder(header: Row | undefined, rows: Row[]): Row[] {
   const others = markingOverflow(rows, header).filter(row => row.cells.join() !== repeated);
   // The heading of the first day may stand above the header.
   const data = withHeadingDates(others).filter(row => row.number > header.number);
-  return withOneMatchEach(header.cells, withWholeKickOffs(header.cells, data));
+  const steps = [withWholeKickOffs, withSetsJoined, withOneMatchEach];
+  return steps.reduce((shaped, step) => step(header.cells, shaped), data);
 }
 
 function tableOf({ name, rows: all }: Sheet, choices: ColumnChoices): Table | undefined {
@@ -68,7 +72,8 @@ function tableOf({ name, rows: all }: Sheet, choices: ColumnChoices): Table | un
   const width = Math.max(0, ...rows.map(row => row.cells.findLastIndex(Boolean) + 1));
   const headers = Array.from({ length: width }, (_, index) => header?.cells[index] ?? '');
   const layout = findColumns(headers, rows, choices);
-  return 'date' in layout || 'date' in choices ? { name, headers, rows, layout } : undefined;
+  if (!('date' in layout || 'date' in choices)) return undefined;
+  return { name, headers, rows: withReturnLegs(headers, rows, layout), layout };
 }
 
 /** The sheet's table, if it has dates. `choices` are the manager's corrections. */

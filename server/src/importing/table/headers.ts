@@ -17,6 +17,14 @@ const DATE = 'date dates when data fecha datum termin tarih tarihi';
 const DAY = 'day dia jour tag giorno dag gun';
 const TIME = `time kickoff ko tipoff hora horario heure horaire uhrzeit zeit anstoss anpfiff anwurf
   ora orario tijd tijdstip aanvang uur saat saati`;
+const END = 'ends? ending finish until fim termino fin ende fine einde? bitis';
+const DURATION = 'duration length duracao duracion duree dauer durata duur speelduur sure suresi';
+const FIRST_LEG = 'firstleg 1stleg ida aller hin hinspiel hinrunde andata heen ilkmac';
+const RETURN_LEG = `return reverse secondleg 2ndleg volta returno vuelta retour ruck ruckrunde ritorno
+  terug rovans`;
+const WINNER = `winner winning vencedor ganador vainqueur gagnant sieger gewinner vincitore vincente
+  winnaar kazanan`;
+const LOSER = 'loser losing perdedor perdant verlierer perdente sconfitto verliezer kaybeden';
 const OPPONENT = `opponents? opposition opp opposing against versus vs v adversario oponente rival
   contra contrario adversaire contre gegner avversari[oa]? tegenstander rakip`;
 const VENUE = `venue location ground stadium arena facility gym hall rink estadio ginasio lugar sede
@@ -25,10 +33,12 @@ const VENUE = `venue location ground stadium arena facility gym hall rink estadi
   sporthal sportpark zaal stad stadyum stat salon tesis`;
 const PLACE = 'place where site local onde donde ort wo dove plaats yer yeri';
 const ADDRESS = 'address endereco direccion adresse indirizzo adres';
-const PITCH = 'pitch field court subvenue campo quadra cancha pista terrain platz feld veld saha';
+const PITCH =
+  'pitch field court subvenue campo quadra cancha pista terrain platz feld veld baan saha';
 const RESULT = 'results? res resultado resultat ergebnis endstand risultato ris uitslag sonuc';
 const SCORE = `scored? scores goals? points pts runs placar gols golos pontos marcador goles puntos buts
   tore punkte punteggio gol reti punti doelpunten stand skor skoru`;
+const SET = 'set satz';
 const SETS = 'sets? satze satzpunkte';
 const COMPETITION = `competition comp league division tournament competicao campeonato competicion liga
   championnat poule wettbewerb staffel spielklasse campionato competitie lig`;
@@ -48,14 +58,21 @@ const both = (one: string, other: string) => {
   return `${anyOf(one)}${link}${anyOf(other)} ${anyOf(other)}${link}${anyOf(one)}`;
 };
 const scoreOf = (team: string) => about(both(team, `${SCORE} ${SETS} ${RESULT}`), TEAM, FINAL);
+const WINNING_TEAM = about(WINNER, TEAM, NAME, 'tie');
+const LOSING_TEAM = about(LOSER, TEAM, NAME, 'tie');
 
 /** For each role, the headers that name it, the surest first. */
 const HEADERS: Record<ColumnRole, RegExp[]> = {
   date: [
-    about(`${DATE} ${both(DATE, `${TIME} ${DAY}`)}`, MATCH, START),
-    about(`${DATE} ${DAY} ${TIME} ${START} dtstart`, MATCH, START, TIME, ZONE_WORDS),
+    about(`${DATE} ${both(DATE, `${TIME} ${DAY}`)}`, MATCH, START, FIRST_LEG),
+    about(`${DATE} ${DAY} ${TIME} ${START} ${FIRST_LEG} dtstart`, MATCH, START, TIME, ZONE_WORDS),
   ],
-  time: [about(`${TIME} ${START}`, MATCH, START, TIME), about(TIME, MATCH, START, ZONE_WORDS)],
+  time: [
+    about(`${TIME} ${START}`, MATCH, START, TIME),
+    about(TIME, MATCH, START, ZONE_WORDS, FIRST_LEG),
+  ],
+  end: [about(`${END} dtend`, MATCH, DATE, TIME, ZONE_WORDS, 'event at')],
+  duration: [about(DURATION, MATCH, 'event mins? minut[a-z]+ hours')],
   home: [
     about(HOME, TEAM, NAME),
     about(both(TEAM, FIRST), NAME),
@@ -78,12 +95,17 @@ const HEADERS: Record<ColumnRole, RegExp[]> = {
   ],
   venue: [VENUE, PLACE, PITCH, ADDRESS].map(words => about(words, NAME, MATCH, 'juego gioco')),
   pitch: [about(PITCH, NAME, NUMBER)],
-  score: [SETS, RESULT, `${SCORE} ft`].map(words => about(words, MATCH, FINAL)),
+  score: [SETS, RESULT, `${SCORE} ft`, both(SET, '1')].map(words =>
+    about(words, MATCH, FINAL, FIRST_LEG),
+  ),
   homeScore: [scoreOf(`${HOME} local ${FIRST}`), about(`fthg hg hs gl gm ${HOME}`)],
   awayScore: [scoreOf(`${AWAY} ${SECOND}`), about(`ftag ag as gv ${AWAY}`)],
-  teamScore: [scoreOf('our us team for pro favor pour fatti voor'), about('gf pf for us scored')],
+  teamScore: [
+    scoreOf(`our us team for pro favor pour fatti voor ${WINNER} w`),
+    about('gf pf for us scored'),
+  ],
   opponentScore: [
-    scoreOf(`their them ${OPPONENT} gegen subiti tegen`),
+    scoreOf(`their them ${OPPONENT} gegen subiti tegen ${LOSER} l`),
     about('ga gc pa against them conceded opp'),
   ],
   outcome: [about(`${RESULT} outcome wl wld wdl wlt`)],
@@ -110,6 +132,13 @@ export const KICK_OFF_PARTS = {
   newDate: isOneOf(both(NEW, DATE), 'rescheduled(?:to|for)? movedto verlegtauf'),
   newTime: isOneOf(both(NEW, TIME)),
 };
+
+export const namesWinner = (header: string) => WINNING_TEAM.test(nameKey(header));
+export const namesLoser = (header: string) => LOSING_TEAM.test(nameKey(header));
+export const namesOneSet = isOneOf(both(SET, '[1-7]'));
+
+const OF_RETURN_LEG = about(RETURN_LEG, MATCH, DATE, TIME, RESULT, SCORE, 'leg');
+export const namesReturnLeg = (header: string) => OF_RETURN_LEG.test(nameKey(header));
 
 const MAX_HEADER_LENGTH = 40;
 

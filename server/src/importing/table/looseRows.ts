@@ -17,7 +17,12 @@ const mayOpenRest = (word = '') =>
 
 /** How many of a line's first words are its date. */
 function dateLength(words: string[]): number {
-  const isDate = (length: number) => readDate(words.slice(0, length).join(' '))?.strayWords === 0;
+  // In "2, Jan Berg", a round and a name only look like a date.
+  const needsYear = /^\d+,$/.test(words[0] ?? '');
+  function isDate(length: number) {
+    const date = readDate(words.slice(0, length).join(' '));
+    return date?.strayWords === 0 && (date.year !== undefined || !needsYear);
+  }
   let length = Math.min(words.length, MAX_DATE_WORDS);
   while (length > 0 && !isDate(length)) length--;
   while (length > 0 && mayOpenRest(words[length - 1]) && isDate(length - 1)) length--;
@@ -42,23 +47,31 @@ function headingDate({ cells }: Row): string | undefined {
   return [only, ...only.split(/ [-–] |: /, 3)].find(part => readDate(part)?.strayWords === 0);
 }
 
+const isAlone = ({ cells }: Row) => cells.filter(Boolean).length === 1;
+const isOwnDate = (cell: string) => readDate(cell) && !readScore(cell) && !readClock(cell);
+
 /** Where each day's matches stand under a heading with the date, gives them that date as a last cell. */
 export function withHeadingDates(rows: Row[]): Row[] {
   const headings = rows.map(headingDate);
   if (!headings.some(Boolean)) return rows;
-  const matches = rows.filter((_, index) => !headings[index]).slice(0, SAMPLE_SIZE);
-  const dated = matches.filter(row =>
-    row.cells.some(cell => readDate(cell) && !readScore(cell) && !readClock(cell)),
-  );
-  if (dated.length > 0) return rows;
+  const matches = rows
+    .filter((row, index) => !headings[index] && (!isAlone(row) || row.cells.some(isOwnDate)))
+    .slice(0, SAMPLE_SIZE);
+  const dated = matches.filter(row => row.cells.some(isOwnDate));
+  if (dated.length * 4 > matches.length) return rows;
 
   const width = Math.max(...rows.map(row => row.cells.length));
+  const headingColumn = rows[headings.findIndex(Boolean)]?.cells.findIndex(Boolean) ?? 0;
   let date = '';
-  return rows.flatMap((row, index) => {
+  return rows.flatMap((row, index): Row[] => {
+    const isNote = width > 3 && isAlone(row) && Boolean(row.cells[0] || row.cells[headingColumn]);
     // Any other heading, such as "To be arranged", ends the day above it.
-    const isNote = width > 3 && row.cells.filter(Boolean).length === 1 && Boolean(row.cells[0]);
-    date = headings[index] ?? (isNote && !headings[index - 1] ? '' : date);
+    const endsDay = isNote && row.cells[headingColumn] && !headings[index - 1];
+    date = headings[index] ?? (endsDay ? '' : date);
+    if (headings[index] || isNote) return [];
     const cells = Array.from({ length: width }, (_, column) => row.cells[column] ?? '');
-    return headings[index] || isNote ? [] : [{ ...row, cells: [...cells, date] }];
+    // A date of the row's own may be the one that it moved to, or from.
+    const flaw = cells.some(isOwnDate) ? 'bad_date' : row.flaw;
+    return [{ ...row, flaw, cells: [...cells.map(cell => (isOwnDate(cell) ? '' : cell)), date] }];
   });
 }

@@ -3,7 +3,7 @@ import { IMPORT_LIMITS } from '@turnout/core/imports/preview';
 import { readDate } from '../cells/date';
 import { refuseTooManyRows, type Row } from '../files/sheet';
 import { SAMPLE_SIZE } from './column';
-import { headerRank, KICK_OFF_PARTS } from './headers';
+import { headerRank, KICK_OFF_PARTS, namesOneSet } from './headers';
 
 const VERSUS = / (?:vs?\.?|x) /i;
 
@@ -30,6 +30,16 @@ export function withWholeKickOffs(headers: string[], rows: Row[]): Row[] {
       cells[date < 0 ? day : date] = dateIn(cell);
     if (time in cells) cells[time] = cell(newTime) || `${cell(time)} ${cell(half)}`.trim();
     return { ...row, cells };
+  });
+}
+
+/** Puts the points of the columns "Set 1", "Set 2" and so on into the first of them. */
+export function withSetsJoined(headers: string[], rows: Row[]): Row[] {
+  const sets = headers.flatMap((header, index) => (namesOneSet(header) ? index : []));
+  const [first = -1] = sets;
+  return rows.map(row => {
+    const points = sets.flatMap(index => row.cells[index] || []).join(', ');
+    return first in row.cells ? { ...row, cells: row.cells.with(first, points) } : row;
   });
 }
 

@@ -62,6 +62,13 @@ function playEachOther([home, away]: Pair): boolean {
   );
 }
 
+/** Referees also turn up in two columns, but only now and then. */
+function oftenSwap(pair: Pair): boolean {
+  const [home, away] = pair.map(({ values }) => new Set(values.map(nameKey)));
+  const isInBoth = (cell: string) => home?.has(nameKey(cell)) && away?.has(nameKey(cell));
+  return playEachOther(pair) && pair.some(column => holds(column, isInBoth, 0.3));
+}
+
 export function namedTeamColumns(columns: Column[]): Pair | undefined {
   const homes = namedAs(columns, 'home', hasLetters);
   const named = pairsOf(homes.slice(0, 4), namedAs(columns, 'away', hasLetters).slice(0, 4));
@@ -85,7 +92,7 @@ export function unnamedTeamColumns(columns: Column[]): Pair | undefined {
   const visiting = around(VISITS);
   if (visiting) return [visiting[1], visiting[0]];
 
-  const pair = pairsOf(names, names).find(playEachOther) ?? around(/^(?:[vV][sS]\.?|v|x)$/);
+  const pair = pairsOf(names, names).find(oftenSwap) ?? around(/^(?:[vV][sS]\.?|v|x)$/);
   const isReversed =
     pair && (headerRank(pair[0].header, 'away') >= 0 || headerRank(pair[1].header, 'home') >= 0);
   return isReversed ? [pair[1], pair[0]] : pair;

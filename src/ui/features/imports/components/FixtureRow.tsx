@@ -1,5 +1,5 @@
 import type { ImportedMatch } from '@turnout/core/imports/preview';
-import { outcomeOf } from '@turnout/core/model/match';
+import { endOf, outcomeOf } from '@turnout/core/model/match';
 import { CheckRow } from '@ui/shared/components/CheckRow';
 import { Row } from '@ui/shared/components/Row';
 import { Stack } from '@ui/shared/components/Stack';
@@ -32,8 +32,10 @@ type FixtureRowProps = {
 export function FixtureRow({ match, decision, onDecide }: FixtureRowProps) {
   const { t } = useTranslation('terms');
   const formats = useFormats();
-  const { opponent, startsAt, isHome, venueName } = match;
-  const when = `${formats.weekday(startsAt)} ${formats.date(startsAt)} · ${formats.time(startsAt)}`;
+  const { opponent, startsAt, durationMin, isHome, venueName } = match;
+  const times = durationMin ? [startsAt, endOf({ startsAt, durationMin })] : [startsAt];
+  const hours = times.map(time => formats.time(time)).join('–');
+  const when = `${formats.weekday(startsAt)} ${formats.date(startsAt)} · ${hours}`;
   const where = joinFacts([t(isHome ? 'side.home' : 'side.away'), venueName]);
   const row = { title: opponent, detail: `${when}\n${where}`, trailing: <Result {...match} /> };
   if (!decision) return <Row {...row} />;

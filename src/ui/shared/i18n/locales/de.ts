@@ -313,6 +313,7 @@ export const de: typeof en = {
     option: {
       dayFirst: 'Der Tag, wie in 31/12',
       monthFirst: 'Der Monat, wie in 12/31',
+      yearFirst: 'Das Jahr, wie in 27-12-31',
       evening: 'Alle Zeiten sind nachmittags oder abends',
       daytime: '8 bis 11 ist vormittags, 1 bis 7 nachmittags oder abends',
       morning: 'Alle Zeiten sind im 24-Stunden-Format',
@@ -338,6 +339,8 @@ export const de: typeof en = {
     role: {
       date: 'Datum',
       time: 'Uhrzeit',
+      end: 'Ende',
+      duration: 'Dauer',
       home: 'Heimteam',
       away: 'Gastteam',
       title: 'Beide Teams (A gegen B)',
@@ -399,6 +402,8 @@ export const de: typeof en = {
       extra_cells: 'Die Zeile hat mehr Zellen, als es Spalten gibt',
       odd_repeat: 'Die Wiederholung ist nicht lesbar',
       duplicate: 'Doppelt aufgeführt',
+      second_date: 'Nur das zweite Datum, vielleicht ein Rückspiel',
+      bad_score: 'Nur das Ergebnis, das nicht lesbar ist',
     },
     saving: {
       title: 'Deine Saison wird gespeichert',

@@ -310,6 +310,7 @@ export const es: typeof en = {
     option: {
       dayFirst: 'Primero el día, como en 31/12',
       monthFirst: 'Primero el mes, como en 12/31',
+      yearFirst: 'Primero el año, como en 27-12-31',
       evening: 'Todas las horas son después del mediodía',
       daytime: 'De 8 a 11 es por la mañana; de 1 a 7, por la tarde',
       morning: 'Todas están en formato de 24 horas',
@@ -335,6 +336,8 @@ export const es: typeof en = {
     role: {
       date: 'Fecha',
       time: 'Hora',
+      end: 'Hora de fin',
+      duration: 'Duración',
       home: 'Equipo local',
       away: 'Equipo visitante',
       title: 'Ambos equipos (A vs B)',
@@ -396,6 +399,8 @@ export const es: typeof en = {
       extra_cells: 'Tiene más celdas que columnas',
       odd_repeat: 'No se puede leer cómo se repite',
       duplicate: 'Aparece dos veces',
+      second_date: 'Solo la segunda fecha, que puede ser la vuelta',
+      bad_score: 'Solo el marcador, que no se puede leer',
     },
     saving: {
       title: 'Guardando tu temporada',

@@ -314,6 +314,7 @@ export const fr: typeof en = {
     option: {
       dayFirst: 'Le jour d’abord, comme 31/12',
       monthFirst: 'Le mois d’abord, comme 12/31',
+      yearFirst: 'L’année d’abord, comme 27-12-31',
       evening: 'Tous les horaires sont après midi',
       daytime: 'De 8 à 11 le matin, de 1 à 7 après midi',
       morning: 'Tous les horaires sont au format 24 heures',
@@ -339,6 +340,8 @@ export const fr: typeof en = {
     role: {
       date: 'Date',
       time: 'Heure',
+      end: 'Heure de fin',
+      duration: 'Durée',
       home: 'Équipe à domicile',
       away: 'Équipe à l’extérieur',
       title: 'Les deux équipes (A vs B)',
@@ -400,6 +403,8 @@ export const fr: typeof en = {
       extra_cells: 'Il y a plus de cellules que de colonnes',
       odd_repeat: 'Sa récurrence est illisible',
       duplicate: 'Il figure deux fois',
+      second_date: 'Seulement la seconde date, peut-être un match retour',
+      bad_score: 'Seulement le score, qui est illisible',
     },
     saving: {
       title: 'Enregistrement de la saison',

@@ -311,6 +311,7 @@ export const it: typeof en = {
     option: {
       dayFirst: 'Prima il giorno, come in 31/12',
       monthFirst: 'Prima il mese, come in 12/31',
+      yearFirst: 'Prima l’anno, come in 27-12-31',
       evening: 'Tutti gli orari sono dopo mezzogiorno',
       daytime: 'Dalle 8 alle 11 è mattina, dall’1 alle 7 è dopo mezzogiorno',
       morning: 'Tutti gli orari sono nel formato 24 ore',
@@ -336,6 +337,8 @@ export const it: typeof en = {
     role: {
       date: 'Data',
       time: 'Ora',
+      end: 'Ora di fine',
+      duration: 'Durata',
       home: 'Squadra di casa',
       away: 'Squadra ospite',
       title: 'Le due squadre (A vs B)',
@@ -397,6 +400,8 @@ export const it: typeof en = {
       extra_cells: 'Ha più celle che colonne',
       odd_repeat: 'La ripetizione non è leggibile',
       duplicate: 'Compare due volte',
+      second_date: 'Solo la seconda data, che può essere il ritorno',
+      bad_score: 'Solo il punteggio, che non si riesce a leggere',
     },
     saving: {
       title: 'Salvataggio della stagione',

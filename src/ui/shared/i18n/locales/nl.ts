@@ -304,6 +304,7 @@ export const nl: typeof en = {
     option: {
       dayFirst: 'De dag, zoals in 31/12',
       monthFirst: 'De maand, zoals in 12/31',
+      yearFirst: 'Het jaar, zoals in 27-12-31',
       evening: 'Alle tijden zijn ’s middags of ’s avonds',
       daytime: '8 t/m 11 is ’s ochtends, 1 t/m 7 ’s middags of ’s avonds',
       morning: 'Alle tijden staan in 24-uursnotatie',
@@ -329,6 +330,8 @@ export const nl: typeof en = {
     role: {
       date: 'Datum',
       time: 'Tijd',
+      end: 'Eindtijd',
+      duration: 'Duur',
       home: 'Thuisteam',
       away: 'Uitteam',
       title: 'Beide teams (A tegen B)',
@@ -390,6 +393,8 @@ export const nl: typeof en = {
       extra_cells: 'De rij heeft meer cellen dan er kolommen zijn',
       odd_repeat: 'De herhaling is niet leesbaar',
       duplicate: 'Staat er dubbel in',
+      second_date: 'Alleen de tweede datum, misschien een return',
+      bad_score: 'Alleen de uitslag, die niet te lezen is',
     },
     saving: {
       title: 'Je seizoen wordt opgeslagen',

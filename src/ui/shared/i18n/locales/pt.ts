@@ -304,6 +304,7 @@ export const pt: typeof en = {
     option: {
       dayFirst: 'Dia primeiro, como em 31/12',
       monthFirst: 'Mês primeiro, como em 12/31',
+      yearFirst: 'Ano primeiro, como em 27-12-31',
       evening: 'Todos os horários são depois do meio-dia',
       daytime: 'De 8 a 11 é de manhã; de 1 a 7, depois do meio-dia',
       morning: 'Todos os horários estão no formato 24 horas',
@@ -329,6 +330,8 @@ export const pt: typeof en = {
     role: {
       date: 'Data',
       time: 'Horário',
+      end: 'Horário de término',
+      duration: 'Duração',
       home: 'Mandante',
       away: 'Visitante',
       title: 'Os dois times (A x B)',
@@ -390,6 +393,8 @@ export const pt: typeof en = {
       extra_cells: 'Há mais células do que colunas',
       odd_repeat: 'Não foi possível ler a repetição',
       duplicate: 'Aparece duas vezes',
+      second_date: 'Só a segunda data, que pode ser o jogo de volta',
+      bad_score: 'Só o placar, que não pôde ser lido',
     },
     saving: {
       title: 'Salvando a temporada',

@@ -306,6 +306,7 @@ export const tr: typeof en = {
     option: {
       dayFirst: 'Önce gün, 31/12 gibi',
       monthFirst: 'Önce ay, 12/31 gibi',
+      yearFirst: 'Önce yıl, 27-12-31 gibi',
       evening: 'Tüm saatler öğleden sonra',
       daytime: '8–11 arası sabah, 1–7 arası öğleden sonra',
       morning: 'Tüm saatler 24 saat düzeninde',
@@ -331,6 +332,8 @@ export const tr: typeof en = {
     role: {
       date: 'Tarih',
       time: 'Saat',
+      end: 'Bitiş saati',
+      duration: 'Süre',
       home: 'Ev sahibi',
       away: 'Deplasman takımı',
       title: 'İki takım (A – B)',
@@ -387,6 +390,8 @@ export const tr: typeof en = {
       extra_cells: 'Sütun sayısından fazla hücresi var',
       odd_repeat: 'Tekrar düzeni okunamıyor',
       duplicate: 'Listede iki kez var',
+      second_date: 'Yalnızca ikinci tarih; rövanş maçı olabilir',
+      bad_score: 'Yalnızca skor; okunamıyor',
     },
     saving: {
       title: 'Sezonun kaydediliyor',

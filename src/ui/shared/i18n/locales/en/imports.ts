@@ -27,6 +27,7 @@ export const imports = {
   option: {
     dayFirst: 'Day first, as in 31/12',
     monthFirst: 'Month first, as in 12/31',
+    yearFirst: 'Year first, as in 27-12-31',
     evening: 'All times are after noon',
     daytime: '8 to 11 is morning, and 1 to 7 is after noon',
     morning: 'All times are on the 24-hour clock',
@@ -52,6 +53,8 @@ export const imports = {
   role: {
     date: 'Date',
     time: 'Time',
+    end: 'End time',
+    duration: 'Duration',
     home: 'Home team',
     away: 'Away team',
     title: 'Both teams (A vs B)',
@@ -113,6 +116,8 @@ export const imports = {
     extra_cells: 'It has more cells than there are columns',
     odd_repeat: 'It repeats in a way that cannot be read',
     duplicate: 'It is listed twice',
+    second_date: 'Only the second date, which may be a return match',
+    bad_score: 'Only the score, which cannot be read',
   },
   saving: {
     title: 'Saving your season',
