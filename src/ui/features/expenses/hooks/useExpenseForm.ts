@@ -14,11 +14,11 @@ import { z } from 'zod';
 
 import { useSaveExpense } from './useSaveExpense';
 
-const schemaFor = (currency: string, t: TFunction<'expenses'>) =>
+const schemaFor = (currency: string, t: TFunction<['expenses', 'errors']>) =>
   expenseFields.extend({
     amount: expenseFields.shape.amount.refine(
       amount => isPayable(amount, currency),
-      t('wholeOnly', { currency }),
+      t('errors:whole_amounts_only', { currency }),
     ),
     // Null while the expense is not split.
     splitAmong: z.array(z.string()).min(1, t('split.choose')).nullable(),
@@ -34,7 +34,7 @@ function asTyped({ amount, currency }: Expense, locale: string): string {
 export type ExpenseOrigin = { expense?: Expense; match?: Match };
 
 export function useExpenseForm({ expense, match }: ExpenseOrigin) {
-  const { t } = useTranslation('expenses');
+  const { t } = useTranslation(['expenses', 'errors']);
   const { locale } = useLocale();
   const { team, memberships, attendance } = useWholeTeam();
   const now = useNow();

@@ -129,7 +129,6 @@ export const de: typeof en = {
     },
     description: 'Beschreibung',
     amount: 'Betrag',
-    wholeOnly: '{{currency}} hat keine Nachkommastellen. Gib einen ganzen Betrag ein.',
     date: 'Datum',
     category: 'Kategorie',
     match: 'Spiel (optional)',

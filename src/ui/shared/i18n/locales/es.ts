@@ -131,7 +131,6 @@ export const es: typeof en = {
     },
     description: 'Descripción',
     amount: 'Importe',
-    wholeOnly: '{{currency}} no tiene decimales. Escribe una cantidad entera.',
     date: 'Fecha',
     category: 'Categoría',
     match: 'Partido (opcional)',

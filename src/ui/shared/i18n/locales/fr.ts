@@ -133,7 +133,6 @@ export const fr: typeof en = {
     },
     description: 'Description',
     amount: 'Montant',
-    wholeOnly: 'La devise {{currency}} n’a pas de centimes. Saisissez un montant entier.',
     date: 'Date',
     category: 'Catégorie',
     match: 'Match (facultatif)',

@@ -131,7 +131,6 @@ export const it: typeof en = {
     },
     description: 'Descrizione',
     amount: 'Importo',
-    wholeOnly: '{{currency}} non ha centesimi. Inserisci un importo intero.',
     date: 'Data',
     category: 'Categoria',
     match: 'Partita (facoltativa)',

@@ -121,7 +121,6 @@ export const nl: typeof en = {
     },
     description: 'Omschrijving',
     amount: 'Bedrag',
-    wholeOnly: '{{currency}} heeft geen centen. Vul een heel bedrag in.',
     date: 'Datum',
     category: 'Categorie',
     match: 'Wedstrijd (optioneel)',

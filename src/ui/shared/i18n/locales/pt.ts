@@ -128,7 +128,6 @@ export const pt: typeof en = {
     },
     description: 'Descrição',
     amount: 'Valor',
-    wholeOnly: '{{currency}} não tem centavos. Digite um valor inteiro.',
     date: 'Data',
     category: 'Categoria',
     match: 'Jogo (opcional)',

@@ -126,7 +126,6 @@ export const tr: typeof en = {
     },
     description: 'Açıklama',
     amount: 'Tutar',
-    wholeOnly: '{{currency}} para biriminde küsurat yok. Tam tutar gir.',
     date: 'Tarih',
     category: 'Kategori',
     match: 'Maç (isteğe bağlı)',

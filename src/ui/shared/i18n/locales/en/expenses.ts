@@ -9,7 +9,6 @@ export const expenses = {
   },
   description: 'Description',
   amount: 'Amount',
-  wholeOnly: '{{currency}} has no cents. Enter a whole amount.',
   date: 'Date',
   category: 'Category',
   match: 'Match (optional)',
