@@ -3,6 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { apiUser } from '../../dev/apiUser';
 import { DEMO_LOGINS } from '../../dev/demo/logins';
 import { seedDemo } from '../../dev/demo/seedDemo';
+import { expect } from './journey';
 
 const LOOKS = [
   { colorScheme: 'dark', width: 320, height: 640 },
