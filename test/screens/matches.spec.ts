@@ -79,6 +79,7 @@ test('long names, a waitlist and a phone abroad', async ({ server, openPhone }) 
   await schedule({ startsAt: inDays(-0.01) });
   await manager.call('DELETE', `/matches/${match.id}`);
   await expect(text(page, 'This match no longer exists')).toBeVisible();
+  await button(page, 'Clear notification').click();
   await shoot(page, 'match-missing');
 
   await button(page, 'Open the calendar').click();
