@@ -22,7 +22,7 @@ if (!subject) throw new Error(`The samples are: ${Object.keys(SAMPLES).join(', '
 
 const translator = createAppTranslator(languageOf(locale));
 const formats = formatsFor({ locale, timeZone: 'UTC' });
-const content = wordContent(subject, formats, translator.getFixedT(null, 'flyers'));
+const content = wordContent(subject, formats, translator);
 const runtime = await startRuntime({
   backend: createHttpBackend(window.location.origin),
   device: browserDevice,

@@ -1,4 +1,5 @@
 import type { Membership } from '@turnout/core/model/membership';
+import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, Text, View } from 'react-native';
 
 import { colorForName, readableOn } from '../theme/colors';
@@ -9,6 +10,7 @@ import { usePicture } from './usePicture';
 type AvatarProps = { player: Pick<Membership, 'playerName' | 'photoUrl'>; size?: number };
 
 export function Avatar({ player: { playerName, photoUrl }, size = 38 }: AvatarProps) {
+  const { language } = useTranslation().i18n;
   const uri = usePicture(photoUrl);
   const disc = { width: size, height: size, borderRadius: size / 2 };
   const backgroundColor = colorForName(playerName);
@@ -21,7 +23,7 @@ export function Avatar({ player: { playerName, photoUrl }, size = 38 }: AvatarPr
           allowFontScaling={false}
           style={[styles.initials, { fontSize: size * 0.36, color: readableOn(backgroundColor) }]}
         >
-          {initialsOf(playerName, 2)}
+          {initialsOf(playerName, 2, language)}
         </Text>
       )}
     </View>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -9,7 +10,7 @@ type ShieldProps = { name: string; color: string; ink?: string; size: number };
 
 /** A shield with a team's initials, for a team that has no crest. */
 export function Shield({ name, color, ink = readableOn(color), size }: ShieldProps) {
-  const initials = initialsOf(name, 3);
+  const initials = initialsOf(name, 3, useTranslation().i18n.language);
   const { style, scale } = typefaceFor(initials, 'display');
   const fontSize = size * Math.min(0.46 * scale, 0.5 / breadthOf(initials));
   return (

@@ -6,7 +6,7 @@ import type { Subject } from './subject';
 import { wordContent } from './wordContent';
 
 export function useFlyerContent(subject: Subject) {
-  const { t } = useTranslation('flyers');
+  const { i18n } = useTranslation();
   const formats = useFormats();
-  return useMemo(() => wordContent(subject, formats, t), [subject, formats, t]);
+  return useMemo(() => wordContent(subject, formats, i18n), [subject, formats, i18n]);
 }

@@ -2,7 +2,7 @@ import { outcomeOf } from '@turnout/core/model/match';
 import { byPlayerName } from '@turnout/core/model/membership';
 import { SPORT_TRAITS, type Sport } from '@turnout/core/model/sports';
 import type { Formats } from '@turnout/core/wording/formats';
-import type { TFunction } from 'i18next';
+import type { i18n, TFunction } from 'i18next';
 
 import { initialsOf } from '../../team/initials';
 import type { FlyerContent, FlyerPlayer, Star } from './content';
@@ -14,24 +14,26 @@ const MOST_SCORERS = 10;
 
 type Translate = TFunction<'flyers'>;
 
-function playerOf({ id, playerName: name, shirtNumber: number, photoUrl }: Person): FlyerPlayer {
-  return { id, name, number, photoUrl, mark: String(number ?? initialsOf(name, 2)) };
+function playerOf(
+  { id, playerName: name, shirtNumber: number, photoUrl }: Person,
+  language: string,
+): FlyerPlayer {
+  return { id, name, number, photoUrl, mark: String(number ?? initialsOf(name, 2, language)) };
 }
 
 function standIn(name: string, mark: string) {
   return { id: mark, name, mark, number: null, photoUrl: null, goals: 0, figures: [] };
 }
 
-function starOf(candidate: Candidate, sport: Sport, t: Translate): Star {
+function figuresOf(candidate: Candidate, sport: Sport, t: Translate): Star['figures'] {
   const counts = [
     [SPORT_TRAITS[sport].playerUnit, candidate.goals],
     ['assists', candidate.assists],
     ['matches', candidate.played],
   ] as const;
-  const figures = counts
+  return counts
     .filter(([, count]) => count > 0)
     .map(([unit, count]) => ({ count, label: t(`art.figure.${unit}`, { count }) }));
-  return { ...playerOf(candidate), figures };
 }
 
 function atMost<Item>(most: number, items: Item[], t: Translate) {
@@ -45,16 +47,24 @@ function byShirtNumber(a: Person, b: Person): number {
   return (a.shirtNumber ?? Infinity) - (b.shirtNumber ?? Infinity);
 }
 
-export function wordContent(subject: Subject, formats: Formats, t: Translate): FlyerContent {
+export function wordContent(subject: Subject, formats: Formats, translator: i18n): FlyerContent {
+  const { language } = translator;
+  const t = translator.getFixedT(null, 'flyers');
   const { name, color, crestUrl, sport } = subject.team;
   const { opponent, startsAt, venueName, isHome, teamScore, opponentScore } = subject.match;
   const score = { teamScore: teamScore ?? 0, opponentScore: opponentScore ?? 0 };
-  const stars = subject.featured.map(candidate => starOf(candidate, sport, t));
-  const [lead = standIn(name, initialsOf(name, 3)), ...others] = stars;
+  const stars = subject.featured.map(candidate => ({
+    ...playerOf(candidate, language),
+    figures: figuresOf(candidate, sport, t),
+  }));
+  const [lead = standIn(name, initialsOf(name, 3, language)), ...others] = stars;
+  const players = [...subject.confirmed]
+    .sort(byShirtNumber)
+    .map(person => playerOf(person, language));
   const hasFigures = stars.some(star => star.figures.length > 0);
   const scorers = [...subject.scorers]
     .sort((a, b) => b.goals - a.goals || byPlayerName(a, b))
-    .map(scorer => ({ ...playerOf(scorer), goals: scorer.goals }));
+    .map(scorer => ({ ...playerOf(scorer, language), goals: scorer.goals }));
   return {
     team: { name, color, crestUrl, sport },
     opponent,
@@ -67,14 +77,14 @@ export function wordContent(subject: Subject, formats: Formats, t: Translate): F
       date: formats.date(startsAt),
       time: formats.time(startsAt),
     },
-    players: atMost(MOST_PLAYERS, [...subject.confirmed].sort(byShirtNumber).map(playerOf), t),
+    players: atMost(MOST_PLAYERS, players, t),
     stars: [lead, ...others],
     figuresCaption: hasFigures ? t('art.yearFigures', { year: subject.year }) : '',
     result: {
       ...score,
       outcome: outcomeOf(score),
       scorers: atMost(MOST_SCORERS, scorers, t),
-      playerOfMatch: subject.playerOfMatch && playerOf(subject.playerOfMatch),
+      playerOfMatch: subject.playerOfMatch && playerOf(subject.playerOfMatch, language),
     },
   };
 }

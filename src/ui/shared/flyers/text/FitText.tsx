@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { typefaceFor, type Voice } from '../../theme/typefaces';
-import { inCapitals } from './capitals';
+import { inCapitals } from '../../i18n/capitals';
 import { fitLines } from './fitLines';
 
 const SLACK_BEFORE = { left: 0, center: 0.5, right: 1 };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { typefaceFor } from '../../theme/typefaces';
-import { inCapitals } from './capitals';
+import { inCapitals } from '../../i18n/capitals';
 import { fitLines } from './fitLines';
 
 const fit = (text, room) =>
