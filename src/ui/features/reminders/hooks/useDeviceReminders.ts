@@ -3,12 +3,13 @@ import { useServices } from '@ui/shared/hooks/useRuntime';
 import { useSession } from '@ui/shared/hooks/useSession';
 import { useEffect } from 'react';
 
+import { useAccountLocale } from './useAccountLocale';
 import { useAnnouncements } from './useAnnouncements';
 import { usePermittedPush } from './usePermittedPush';
 import { usePushRegistration } from './usePushRegistration';
 import { useScheduledReminders } from './useScheduledReminders';
 
-/** Keeps this phone's notifications in step with the signed-in user's teams. */
+/** Keeps this phone's notifications in step with the user's teams, and their emails in its language. */
 export function useDeviceReminders(openMatch: (matchId: string) => void) {
   const { push } = useServices();
   const { store } = useSession();
@@ -16,6 +17,7 @@ export function useDeviceReminders(openMatch: (matchId: string) => void) {
   usePushRegistration(permitted);
   useScheduledReminders(permitted);
   useAnnouncements();
+  useAccountLocale();
 
   useEffect(
     () =>

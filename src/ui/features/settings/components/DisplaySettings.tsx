@@ -1,30 +1,15 @@
-import {
-  LANGUAGE_NAMES,
-  languageOf,
-  LANGUAGES,
-  type Language,
-} from '@turnout/core/wording/languages';
+import { LANGUAGE_NAMES, LANGUAGES } from '@turnout/core/wording/languages';
 import { RowGroup } from '@ui/shared/components/RowGroup';
 import { Section } from '@ui/shared/components/Section';
 import { usePreference } from '@ui/shared/hooks/useRuntime';
-import { useSession } from '@ui/shared/hooks/useSession';
-import { useLocale } from '@ui/shared/i18n/useFormats';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from './ChoiceRow';
 
 export function DisplaySettings() {
   const { t } = useTranslation('settings');
-  const { editAccount } = useSession();
-  const { locales, country } = useLocale();
   const [language, setLanguage] = usePreference('language');
   const [theme, setTheme] = usePreference('theme');
-
-  /** The account's locale is the language of its mail. */
-  function changeLanguage(chosen: Language | null) {
-    setLanguage(chosen);
-    editAccount({ locale: `${chosen ?? languageOf(...locales)}-${country}` });
-  }
 
   return (
     <Section title={t('display.title')}>
@@ -37,7 +22,7 @@ export function DisplaySettings() {
             ...LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] })),
           ]}
           value={language}
-          onChange={changeLanguage}
+          onChange={setLanguage}
         />
         <ChoiceRow<typeof theme>
           icon="circle-half-full"
