@@ -69,6 +69,22 @@ test('settings without a team', async ({ openPhone, server }) => {
   await shoot(page, 'sign-in-new-password');
 });
 
+test('links opened without the app', async ({ page, server }) => {
+  const { team, manager, schedule } = await setUpTeam(server.backend);
+  await manager.call('POST', '/auth/magic-link', { email: manager.email });
+  const paths = {
+    join: `/join/${team.inviteCode}`,
+    match: `/match/${(await schedule()).id}`,
+    'sign-in': (await takeCodeMail(server, manager.email)).link.replace(server.appUrl, ''),
+    error: '/nowhere',
+  };
+  for (const [name, path] of Object.entries(paths)) {
+    const reply = await page.goto(server.url + path);
+    expect(reply.status()).toBe(name === 'error' ? 404 : 200);
+    await shoot(page, `page-${name}`);
+  }
+});
+
 test('public pages', async ({ page, server }) => {
   const { manager } = await setUpTeam(server.backend);
   for (const path of ['privacy', 'terms', 'delete-account']) {
