@@ -26,7 +26,7 @@ test('acceptance 11: with notifications refused, Settings shows "Reminders off"'
 }) => {
   const { team, player } = await setUpTeam(server.backend);
   const page = await openPhone(player, { team, switches: { notificationPermission: 'refused' } });
-  await expect(text(page, 'Reminders can’t reach you')).toBeVisible();
+  await expect(text(page, 'Reminders cannot reach you')).toBeVisible();
 
   await openTab(page, 'Settings');
   await text(page, 'Reminders off').click();
@@ -38,7 +38,7 @@ test('acceptance 11: with notifications refused, Settings shows "Reminders off"'
   await expect.poll(async () => (await player.call('GET', '/account')).mailEnabled).toBe(false);
   await openTab(page, 'Home');
   await expect(text(page, 'No upcoming match')).toBeVisible();
-  await expect(text(page, 'Reminders can’t reach you')).toBeHidden();
+  await expect(text(page, 'Reminders cannot reach you')).toBeHidden();
 });
 
 test('the phone asks on the first Going, keeps the soonest 48 reminders, and drops them at sign-out', async ({

@@ -196,7 +196,7 @@ test('a pitch fee is split among those going, chased, paid, corrected and delete
   await button(page, 'Save').click();
 
   await page.getByRole('checkbox', { name: 'Ana Lima Owes £43.20' }).click();
-  await expect(text(page, '£43.20 open')).toBeVisible();
+  await expect(text(page, '£43.20 unpaid')).toBeVisible();
   await button(page, 'Share').click();
   expect(await takeSharedText(page)).toBe(
     'Thursday FC · Pitch hire\n15 May 2025 · £86.40\n1 of 2 paid\n\nStill to pay:\n1. Dev Rao – £43.20\n\nCash to Ana',

@@ -169,7 +169,7 @@ test('a manager sets up a team with a crest and a player with a photo, then chan
   await expect(text(page, 'This needs a connection.')).toBeVisible();
   await field(page, 'Sport').selectOption('Basketball');
   await page.getByRole('radio', { name: 'Orange' }).click();
-  await field(page, 'Maximum players').fill('10');
+  await field(page, 'Player limit').fill('10');
   await button(page, 'Time zone: Europe/London').click();
   await field(page, 'Search by city or country').fill('sao paulo');
   await confirm(page, /São Paulo/);

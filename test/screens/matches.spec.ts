@@ -69,6 +69,7 @@ test('long names, a waitlist and a phone abroad', async ({ server, openPhone }) 
     await person.call('PUT', `/matches/${match.id}/attendance`, { response: 'going' });
   const page = await openPhone(player, { team, locale: 'en-US', timezoneId: 'America/New_York' });
   await expect(nextMatch(page)).toBeVisible();
+  await expect(text(page, 'The player limit is below the minimum')).toBeVisible();
   await shoot(page, 'home-long');
 
   await openTab(page, 'Calendar');
@@ -84,5 +85,7 @@ test('long names, a waitlist and a phone abroad', async ({ server, openPhone }) 
 
   await button(page, 'Open the calendar').click();
   await openTab(page, 'Home');
+  await expect(text(page, /^Cancelled:/)).toBeVisible();
+  await expect(button(page, 'View match')).toBeHidden();
   await shoot(page, 'home-in-progress');
 });

@@ -49,7 +49,7 @@ test('a first result and a first expense', async ({ server, openPhone }) => {
   await addPlayer('Iris Novak');
 
   await openTab(page, 'Home');
-  await expect(button(page, '1 more missing')).toBeVisible();
+  await expect(button(page, '1 more to record')).toBeVisible();
   await shoot(page, 'home-result-needed');
   await button(page, 'Record Result').click();
   await field(page, 'Score of Thursday FC').fill('2');

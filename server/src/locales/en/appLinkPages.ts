@@ -6,7 +6,7 @@ export const appLinkPages = {
   signIn: {
     title: 'Sign in to Turnout',
     message:
-      'Open this link on the phone that has Turnout, or type the code from the mail into the app.',
+      'Open this link on the phone that has Turnout, or type the code from the email into the app.',
   },
   match: {
     title: 'See this match',

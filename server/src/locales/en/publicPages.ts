@@ -14,7 +14,7 @@ export const publicPages = {
       },
       use: {
         heading: 'What it is used for',
-        text: 'Only to run Turnout for you and your teams. We do not sell it or build profiles from it. Our mail provider delivers our emails, and Apple or Google confirms purchases. Team emails can be switched off in Settings. If your version of the app shows ads, we give their provider nothing from your account or your teams.',
+        text: 'Only to run Turnout for you and your teams. We do not sell it or build profiles from it. Our email provider delivers our emails, and Apple or Google confirms purchases. Team emails can be switched off in Settings. If your version of the app shows ads, we give their provider nothing from your account or your teams.',
       },
       phone: {
         heading: 'On your phone',

@@ -49,7 +49,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      style={[styles.button, colors, grow && styles.grow]}
+      style={[styles.button, colors, !look.edge && styles.bare, grow && styles.grow]}
       {...rest}
     >
       {isBusy ? (
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.control,
   },
+  bare: { paddingHorizontal: SPACE.sm },
   grow: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

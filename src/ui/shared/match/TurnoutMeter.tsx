@@ -33,6 +33,10 @@ export function TurnoutMeter({ turnout, maxPlayers }: TurnoutMeterProps) {
   const styles = useStyles();
   const needed = useTeam().minPlayers;
   const going = turnout.going.length;
+  const shortfall =
+    going >= (maxPlayers ?? Infinity)
+      ? t('turnout.limitTooLow')
+      : t('terms:moreNeeded', { count: needed - going });
   const segments = Math.min(needed, MAX_SEGMENTS);
   const filled = Math.floor((going * segments) / needed);
   return (
@@ -45,9 +49,7 @@ export function TurnoutMeter({ turnout, maxPlayers }: TurnoutMeterProps) {
               : t('terms:confirmed', { going, needed })}
           </Text>
           <Text variant="meta" tone={going < needed ? 'warning' : 'accent'}>
-            {going < needed
-              ? t('terms:moreNeeded', { count: needed - going })
-              : t('turnout.enough', { needed })}
+            {going < needed ? shortfall : t('turnout.enough', { needed })}
           </Text>
           <Places turnout={turnout} maxPlayers={maxPlayers} />
         </Stack>

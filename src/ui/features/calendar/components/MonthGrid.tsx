@@ -96,7 +96,16 @@ export function MonthGrid({ now, today, day, matchDays, onChoose, onTurn }: Mont
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACE.xs, paddingHorizontal: 0, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  // On the narrowest phones it reaches into the gutter, to keep each day a thumb wide.
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: 7 * TOUCH_SIZE + 2,
+    gap: SPACE.xs,
+    paddingHorizontal: 0,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+  },
   arrow: {
     width: TOUCH_SIZE + SPACE.sm,
     height: TOUCH_SIZE,

@@ -7,7 +7,7 @@ import { Button } from '@ui/shared/components/Button';
 import { Notice } from '@ui/shared/components/Notice';
 import { useNow } from '@ui/shared/hooks/useNow';
 import { useSession, useUserState } from '@ui/shared/hooks/useSession';
-import { useTeam } from '@ui/shared/hooks/useTeam';
+import { useTeam, useTeamState } from '@ui/shared/hooks/useTeam';
 import { useLocale } from '@ui/shared/i18n/useFormats';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import type { ComponentProps } from 'react';
@@ -29,6 +29,8 @@ function NewsCard({ team, bulletin }: TeamBulletin) {
   const isOpenTeam = useTeam().id === team.id;
   const { title, body } = noticeTexts(team, useLocale()).summary(bulletin);
   const [{ kind, match }] = bulletin;
+  // A deleted match is announced as cancelled, and has no screen.
+  const canView = useTeamState(state => bulletin.length === 1 && match.id in state.matches);
 
   const dismiss = () => markSeen(store, event => bulletin.some(news => news.event === event));
   function view() {
@@ -39,7 +41,7 @@ function NewsCard({ team, bulletin }: TeamBulletin) {
   return (
     <Notice {...LOOKS[kind]} title={title} message={body} onDismiss={dismiss}>
       {isOpenTeam ? (
-        bulletin.length === 1 && <Button kind="secondary" label={t('news.view')} onPress={view} />
+        canView && <Button kind="secondary" label={t('news.view')} onPress={view} />
       ) : (
         <Button
           kind="secondary"

@@ -14,6 +14,7 @@ import { STANDING_LOOKS } from '@ui/shared/match/looks';
 import { useTurnout } from '@ui/shared/match/useTurnout';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { useState } from 'react';
+import { shirtOf } from '@ui/shared/team/shirtOf';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -32,11 +33,11 @@ export function AnswerGroups({ match }: { match: Match }) {
   function detailOf({ id, shirtNumber, position }: Membership) {
     const answer = answerOf(answers, id);
     if (answer?.outdated) return t(`answers.beforeMove.${answer.response}`);
-    return joinFacts([shirtNumber?.toString(), position]);
+    return joinFacts([shirtOf({ shirtNumber }), position]);
   }
 
   const list = (standing: Standing) => (
-    <View role="group" aria-label={t(`terms:standing.${standing}`)}>
+    <View role="group" aria-label={t(`terms:group.${standing}`)}>
       <RowGroup>
         {turnout[standing].map((member, index) => (
           <Row
@@ -59,7 +60,7 @@ export function AnswerGroups({ match }: { match: Match }) {
   const options = GROUPS.map(value => ({
     value,
     label: t('answers.group', {
-      standing: t(`terms:standing.${value}`),
+      standing: t(`terms:group.${value}`),
       size: turnout[value].length,
     }),
   }));

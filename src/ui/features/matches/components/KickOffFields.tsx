@@ -67,6 +67,6 @@ export function KickOffFields({ form, isNew }: MatchFormProps & { isNew: boolean
 }
 
 const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 148 },
-  time: { flexGrow: 1, flexBasis: 132 },
+  date: { flexGrow: 1, flexBasis: 145 },
+  time: { flexGrow: 1, flexBasis: 135 },
 });

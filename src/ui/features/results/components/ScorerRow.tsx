@@ -5,6 +5,7 @@ import { Stepper } from '@ui/shared/forms/Stepper';
 import { joinFacts } from '@ui/shared/i18n/joinFacts';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { useController } from 'react-hook-form';
+import { shirtOf } from '@ui/shared/team/shirtOf';
 import { useTranslation } from 'react-i18next';
 
 import type { ResultForm } from '../hooks/useResultForm';
@@ -33,7 +34,7 @@ export function ScorerRow({
   const units = { goals: playerUnit, assists: 'assists' } as const;
   const other = figure === 'goals' ? 'assists' : 'goals';
   const details = [
-    player.shirtNumber !== null && `#${player.shirtNumber}`,
+    shirtOf(player),
     !player.active && t('formerPlayer'),
     stat?.[other] && t(`terms:count.${units[other]}`, { count: stat[other] }),
   ];

@@ -61,7 +61,7 @@ test('a correction keeps the goals of a scorer who has since been removed', asyn
 
   await press('Last result');
   fireEvent.press(await screen.findByLabelText('More'));
-  await pressInSheet(/^Correct result$/i);
+  await pressInSheet('Correct result');
   await expectText('Former player · 1 assist');
   await type('Score of River Rovers', '2');
   await press('Save result');

@@ -11,6 +11,8 @@ import { DisplaySettings } from './DisplaySettings';
 import { ReminderSettings } from './ReminderSettings';
 import { SignInSettings } from './SignInSettings';
 
+const MAY_BREAK = '\u200B';
+
 /** Only `teamRow` may depend on a team being open. */
 export function SettingsList({ teamRow }: { teamRow?: ReactNode }) {
   const { t } = useTranslation('settings');
@@ -22,7 +24,7 @@ export function SettingsList({ teamRow }: { teamRow?: ReactNode }) {
         <Row
           leading={<Avatar player={{ playerName: displayName, photoUrl: null }} />}
           title={displayName}
-          detail={email}
+          detail={email.replace('@', `${MAY_BREAK}@`)}
           onPress={() => navigate('AccountName')}
         />
         {!emailConfirmed && (

@@ -461,6 +461,7 @@ export const de: typeof en = {
       confirmed_one: '{{count}} dabei',
       confirmed_other: '{{count}} dabei',
       enough: 'Minimum von {{needed}} erreicht',
+      limitTooLow: 'Das Spielerlimit liegt unter dem Minimum',
       placesLeft_one: '{{count}} Platz frei',
       placesLeft_other: '{{count}} Plätze frei',
       full: 'Voll',
@@ -1008,7 +1009,7 @@ export const de: typeof en = {
       matches: 'Spiele',
       minPlayers: 'Spieler mindestens',
       maxPlayers: {
-        label: 'Spieler höchstens',
+        label: 'Spielerlimit',
         placeholder: 'Kein Limit',
         hint: 'Gilt für neue Spiele. Alle weiteren Spieler kommen auf die Warteliste.',
       },

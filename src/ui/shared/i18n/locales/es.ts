@@ -458,6 +458,7 @@ export const es: typeof en = {
       confirmed_one: '{{count}} confirmado',
       confirmed_other: '{{count}} confirmados',
       enough: 'Mínimo de {{needed}} alcanzado',
+      limitTooLow: 'El límite de jugadores es menor que el mínimo',
       placesLeft_one: 'Queda {{count}} puesto',
       placesLeft_other: 'Quedan {{count}} puestos',
       full: 'Completo',
@@ -995,7 +996,7 @@ export const es: typeof en = {
       matches: 'Partidos',
       minPlayers: 'Mínimo de jugadores',
       maxPlayers: {
-        label: 'Máximo de jugadores',
+        label: 'Límite de jugadores',
         placeholder: 'Sin límite',
         hint: 'Para los nuevos partidos. El resto pasa a la lista de espera.',
       },

@@ -464,6 +464,7 @@ export const fr: typeof en = {
       confirmed_one: '{{count}} présent',
       confirmed_other: '{{count}} présents',
       enough: 'Minimum de {{needed}} atteint',
+      limitTooLow: 'La limite de joueurs est sous le minimum',
       placesLeft_one: '{{count}} place libre',
       placesLeft_other: '{{count}} places libres',
       full: 'Complet',
@@ -1008,7 +1009,7 @@ export const fr: typeof en = {
       matches: 'Matchs',
       minPlayers: 'Minimum de joueurs',
       maxPlayers: {
-        label: 'Maximum de joueurs',
+        label: 'Limite de joueurs',
         placeholder: 'Sans limite',
         hint: 'Pour les nouveaux matchs. Au-delà, on passe sur liste d’attente.',
       },

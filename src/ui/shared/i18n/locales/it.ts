@@ -459,6 +459,7 @@ export const it: typeof en = {
       confirmed_one: '{{count}} confermato',
       confirmed_other: '{{count}} confermati',
       enough: 'Minimo di {{needed}} raggiunto',
+      limitTooLow: 'Il limite di giocatori è sotto il minimo',
       placesLeft_one: '{{count}} posto libero',
       placesLeft_other: '{{count}} posti liberi',
       full: 'Al completo',
@@ -996,7 +997,7 @@ export const it: typeof en = {
       matches: 'Partite',
       minPlayers: 'Minimo di giocatori',
       maxPlayers: {
-        label: 'Massimo di giocatori',
+        label: 'Limite di giocatori',
         placeholder: 'Nessun limite',
         hint: 'Per le nuove partite. Gli altri vanno in lista d’attesa.',
       },

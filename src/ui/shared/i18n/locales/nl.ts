@@ -452,6 +452,7 @@ export const nl: typeof en = {
       confirmed_one: '{{count}} aanwezig',
       confirmed_other: '{{count}} aanwezig',
       enough: 'Minimum van {{needed}} gehaald',
+      limitTooLow: 'De spelerslimiet ligt onder het minimum',
       placesLeft_one: 'Nog {{count}} plek',
       placesLeft_other: 'Nog {{count}} plekken',
       full: 'Vol',
@@ -1000,7 +1001,7 @@ export const nl: typeof en = {
       matches: 'Wedstrijden',
       minPlayers: 'Min. aantal spelers',
       maxPlayers: {
-        label: 'Max. aantal spelers',
+        label: 'Spelerslimiet',
         placeholder: 'Geen limiet',
         hint: 'Voor nieuwe wedstrijden. De rest komt op de wachtlijst.',
       },

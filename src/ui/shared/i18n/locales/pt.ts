@@ -452,6 +452,7 @@ export const pt: typeof en = {
       confirmed_one: '{{count}} confirmado',
       confirmed_other: '{{count}} confirmados',
       enough: 'Mínimo de {{needed}} atingido',
+      limitTooLow: 'O limite de jogadores é menor que o mínimo',
       placesLeft_one: 'Resta {{count}} vaga',
       placesLeft_other: 'Restam {{count}} vagas',
       full: 'Lotado',
@@ -987,7 +988,7 @@ export const pt: typeof en = {
       matches: 'Jogos',
       minPlayers: 'Mínimo de jogadores',
       maxPlayers: {
-        label: 'Máximo de jogadores',
+        label: 'Limite de jogadores',
         placeholder: 'Sem limite',
         hint: 'Para novos jogos. Quem passar do limite entra na lista de espera.',
       },

@@ -257,7 +257,7 @@ export const tr: typeof en = {
     nextMatch: 'Sıradaki maç',
     versus: 'VS',
     countdown: {
-      letter: { days: 'g', hours: 's', minutes: 'd', seconds: 's' },
+      letter: { days: 'g', hours: 'sa', minutes: 'dk', seconds: 'sn' },
       spoken: 'Başlamasına {{days}}, {{hours}} ve {{minutes}} var',
       days_one: '{{count}} gün',
       days_other: '{{count}} gün',
@@ -449,6 +449,7 @@ export const tr: typeof en = {
       confirmed_one: '{{count}} kişi geliyor',
       confirmed_other: '{{count}} kişi geliyor',
       enough: 'Gereken {{needed}} kişi tamam',
+      limitTooLow: 'Oyuncu sınırı gereken sayının altında',
       placesLeft_one: '{{count}} yer kaldı',
       placesLeft_other: '{{count}} yer kaldı',
       full: 'Dolu',
@@ -980,7 +981,7 @@ export const tr: typeof en = {
       matches: 'Maçlar',
       minPlayers: 'En az oyuncu',
       maxPlayers: {
-        label: 'En fazla oyuncu',
+        label: 'Oyuncu sınırı',
         placeholder: 'Sınır yok',
         hint: 'Yeni maçlar için. Fazlası bekleme listesine girer.',
       },

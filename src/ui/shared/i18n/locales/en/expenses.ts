@@ -30,7 +30,7 @@ export const expenses = {
     action: 'Save anyway',
   },
   whoHasPaid: 'Who has paid',
-  open: '{{amount}} open',
+  open: '{{amount}} unpaid',
   allPaid: 'Everyone has paid',
   paid: 'Paid {{amount}}',
   owes: 'Owes {{amount}}',

@@ -1,6 +1,6 @@
 export const results = {
   record: 'Record Result',
-  correct: 'Correct Result',
+  correct: 'Correct result',
   save: 'Save result',
   scoreOf: 'Score of {{name}}',
   figureOf: {
@@ -31,8 +31,8 @@ export const results = {
   saved: { title: 'Result saved', action: 'Make Flyer', cancel: 'Not now' },
   against: '{{score}} v {{opponent}}',
   unscored: 'v {{opponent}} · {{day}}',
-  moreMissing_one: '{{count}} more missing',
-  moreMissing_other: '{{count}} more missing',
+  moreMissing_one: '{{count}} more to record',
+  moreMissing_other: '{{count}} more to record',
   lastResult: 'Last result',
   scorers: 'Scorers and assists',
   recordAgainst: 'Record against {{opponent}}',

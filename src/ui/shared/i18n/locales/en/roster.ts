@@ -24,7 +24,7 @@ export const roster = {
     renew: {
       label: 'Get a new code',
       title: 'Replace the invite code?',
-      message: 'The old code, link and QR stop working. Everyone who has joined stays in the team.',
+      message: 'The old code, link and QR stop working. Everyone who has joined stays on the team.',
       action: 'Replace code',
     },
   },
@@ -51,13 +51,13 @@ export const roster = {
   demote: {
     label: 'Remove as manager',
     title: 'Remove {{name}} as manager?',
-    message: 'They stay in the team as a player.',
+    message: 'They stay on the team as a player.',
     action: 'Remove as manager',
   },
   stepDown: {
     label: 'Step down as manager',
     title: 'Step down as manager?',
-    message: 'You stay in the team as a player. Only another manager can undo this.',
+    message: 'You stay on the team as a player. Only another manager can undo this.',
     action: 'Step down',
   },
   remove: {

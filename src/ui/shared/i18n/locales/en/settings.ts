@@ -43,7 +43,7 @@ export const settings = {
     },
     stays: {
       title: 'What stays',
-      detail: 'Your name and figures in past matches, and Premium time that is paid for.',
+      detail: 'Your name and stats in past matches, and Premium time that is paid for.',
     },
     subscription: {
       title: 'If you pay for Premium',

@@ -28,7 +28,7 @@ export const teams = {
     code: 'Invite code',
     typed: {
       title: 'Enter your code',
-      message: 'It has 6 characters. Anyone in the team can see it on their Team tab.',
+      message: 'It has 6 characters. Anyone on the team can see it on their Team tab.',
     },
     linked: {
       title: 'You are invited',
@@ -41,9 +41,9 @@ export const teams = {
     matches: 'Matches',
     minPlayers: 'Minimum players',
     maxPlayers: {
-      label: 'Maximum players',
+      label: 'Player limit',
       placeholder: 'No limit',
-      hint: 'For new matches. Anyone beyond it goes on the waitlist.',
+      hint: 'For new matches. Anyone beyond it joins a waitlist.',
     },
     timeZone: {
       label: 'Time zone',
