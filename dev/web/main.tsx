@@ -1,3 +1,5 @@
+import './fonts';
+
 import { createHttpBackend } from '@data/api/httpBackend';
 import type { Backend } from '@domain/backend';
 import { registerApp } from '@ui/app/registerApp';

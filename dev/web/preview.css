@@ -1,5 +1,3 @@
-@import './fonts.css';
-
 html {
   height: 100%;
   background: #cbd5e1;

@@ -9,6 +9,7 @@ import {
   text,
 } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
+import { restartApp } from '../support/restartApp';
 
 const PENDING = 'Offline – changes pending';
 
@@ -53,7 +54,7 @@ test('acceptance 10: an offline answer is pending, outlasts a restart and syncs 
   await button(page, 'Not going').click();
   await expect(text(page, PENDING)).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await expect(text(page, PENDING)).toBeVisible();
   await expectChosen(page, 'Not going');
   expect(await stored()).toBe('going');

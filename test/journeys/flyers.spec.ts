@@ -2,6 +2,7 @@ import sharp from 'sharp';
 
 import { button, expect, radio, setSwitches, shareSheet, test, text } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
+import { restartApp } from '../support/restartApp';
 import { uploadPicture } from '../support/pictures';
 import { setPremium } from '../support/setPremium';
 
@@ -100,7 +101,7 @@ test('offline and after a restart, two taps share the last template with its pic
 
   await setSwitches(page, { network: 'offline' });
   await page.route('**/media/**', route => route.abort());
-  await page.reload();
+  await restartApp(page);
   await button(page, 'Flyer').click();
   await page.evaluate(() => document.fonts.ready);
   await page.context().setOffline(true);

@@ -12,6 +12,7 @@ import {
   text,
 } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
+import { restartApp } from '../support/restartApp';
 import { confirmAddress, linkIn, teamMailTo } from '../support/teamMail';
 
 const AWKWARD = 'A, B; <b>C</b>';
@@ -88,7 +89,7 @@ test('a cancellation is announced once, and stays on Home until it is seen, in e
   await expect(notices).toHaveText([/Cancelled: Thursday FC v River Rovers/]);
   await expect(scheduled(page)).toHaveCount(2);
 
-  await page.reload();
+  await restartApp(page);
   await expect(notices).toHaveCount(1);
   await manager.call('PATCH', `/matches/${next.id}`, { venueName: 'Park Dome' });
   await expect(notifications(page)).toHaveText([/^New venue: Thursday FC v Dock Street/]);
@@ -97,7 +98,7 @@ test('a cancellation is announced once, and stays on Home until it is seen, in e
   await expect(scheduled(page)).toHaveCount(2);
 
   await setSwitches(page, { build: 'release' });
-  await page.reload();
+  await restartApp(page);
   await manager.call('PATCH', `/matches/${next.id}`, { startsAt: inDays(9) });
   await expect(notices).toHaveText([/Moved: Thursday FC v Dock Street/]);
   await button(page, 'View match').click();

@@ -14,6 +14,7 @@ import {
   text,
 } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
+import { restartApp } from '../support/restartApp';
 
 const LONDON = 'Europe/London';
 const dayIn = days => dateOf(inDays(days), LONDON);
@@ -204,7 +205,7 @@ test('Home shows "In progress" from kick-off, and then moves on by itself', asyn
   const page = await openPhone(player, { team });
   await expect(nextMatch(page)).toContainText('River Rovers');
   await page.clock.install();
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByRole('timer')).toHaveText(/^00d00h5\dm/);
   // Online, the server's clock would put the phone's right again.
   await setSwitches(page, { network: 'offline' });

@@ -11,6 +11,7 @@ import {
   text,
 } from '../support/journey';
 import { inDays, setUpTeam } from '../support/people';
+import { restartApp } from '../support/restartApp';
 import { confirmFor, play, scored } from '../support/results';
 
 test('acceptance 4: a 2–1 with 3 goals is blocked with a message', async ({
@@ -41,7 +42,7 @@ test('acceptance 4: a 2–1 with 3 goals is blocked with a message', async ({
     await button(page, 'Ana Lima').click();
     await button(page, 'Save result').click();
     await button(page, 'Not now').click();
-    await page.reload();
+    await restartApp(page);
     await expect(text(page, '2–1 v River Rovers')).toBeVisible();
     await expect(text(page, 'Offline – changes pending')).toBeVisible();
     expect(await stored()).toMatchObject({ status: 'scheduled' });

@@ -1,6 +1,8 @@
 import type { CaptureView } from '@domain/device';
 import html2canvas from 'html2canvas-pro';
 
+import { fontFaces } from '../fonts';
+
 /** An Image shows as a background, which html2canvas blurs when it scales. Its hidden `img` stays sharp. */
 function revealImages(copy: HTMLElement) {
   for (const image of copy.querySelectorAll('img')) {
@@ -20,7 +22,10 @@ export const captureView: CaptureView = async (view, { width }) => {
     // It copies the page first, which takes long with all the app's screens in it.
     ignoreElements: other =>
       document.body.contains(other) && !other.contains(element) && !element.contains(other),
-    onclone: (_page, copy) => revealImages(copy),
+    onclone(page, copy) {
+      for (const face of fontFaces) page.fonts.add(face);
+      revealImages(copy);
+    },
   });
   return canvas.toDataURL('image/png');
 };

@@ -3,7 +3,6 @@
   <head>
     <meta charset="utf-8" />
     <link rel="icon" href="data:," />
-    <link rel="stylesheet" href="../fonts.css" />
     <title>Flyer proofs</title>
   </head>
   <body>

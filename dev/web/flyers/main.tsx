@@ -1,3 +1,5 @@
+import '../fonts';
+
 import { createHttpBackend } from '@data/api/httpBackend';
 import { startRuntime } from '@data/session/runtime';
 import { formatsFor } from '@turnout/core/wording/formats';

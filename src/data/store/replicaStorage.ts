@@ -85,12 +85,12 @@ export function createReplicaStorage(storage: KeyValueStore, indexKey: string) {
     before?: Replica,
   ): Promise<[string, Head]> {
     const pieces = { ...heads[teamId]?.pieces };
-    for (const bucket of changedBuckets(before?.state, state)) {
+    const writes = changedBuckets(before?.state, state).flatMap(bucket => {
       const texts = cut(JSON.stringify(bucketOf(state, bucket)));
-      for (const [piece, text] of texts.entries())
-        await storage.setItem(pieceKey(teamId, bucket, piece), text);
       pieces[bucket] = texts.length;
-    }
+      return texts.map((text, piece) => storage.setItem(pieceKey(teamId, bucket, piece), text));
+    });
+    await Promise.all(writes);
     return [teamId, { ...cursor, team: state.team, pieces }];
   }
 
