@@ -46,6 +46,7 @@ type Family = { parentId: string; before: Child[] | undefined; after: Child[] };
 
 /** Writes only the rows that differ: a rule hands back the others as it got them. */
 function storeChildren(table: ChildTable, teamId: string, families: Family[]): Statement[] {
+  if (families.length === 0) return [];
   const parent = PARENT_COLUMNS[table];
   const key = { teamId: 'uuid', [parent]: 'uuid', membershipId: 'uuid' };
   const changed: object[] = [];
