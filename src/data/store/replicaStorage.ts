@@ -90,7 +90,8 @@ export function createReplicaStorage(storage: KeyValueStore, indexKey: string) {
       pieces[bucket] = texts.length;
       return texts.map((text, piece) => storage.setItem(pieceKey(teamId, bucket, piece), text));
     });
-    await Promise.all(writes);
+    // After a failure, none may still be under way when the next turn starts.
+    await Promise.all(writes).finally(() => Promise.allSettled(writes));
     return [teamId, { ...cursor, team: state.team, pieces }];
   }
 
