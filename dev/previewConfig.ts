@@ -3,11 +3,16 @@ import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import type { InlineConfig } from 'vite';
 
+import { lazyImports } from './lazyImports';
+
 const fromRoot = (path: string) => fileURLToPath(new URL(`../${path}`, import.meta.url));
 
 // Libraries ship their own `.web` files, and JSX in `.js` files.
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const moduleTypes = { '.js': 'jsx' } as const;
+
+// What these files import is most of the app, and little of it is needed for the first screen.
+const GATEWAYS = /\/(AppStack|OpenTeamTabs|i18n\/translator|captureView)\.tsx?$/;
 
 // Every other path opens the app, as the server's links do on a phone.
 const SERVER_PATHS =
@@ -38,7 +43,7 @@ export function previewConfig({
     mode,
     root: fromRoot('dev/web'),
     logLevel: 'error',
-    plugins: [react()],
+    plugins: [react(), lazyImports(GATEWAYS)],
     define: { global: 'globalThis', __DEV__: mode !== 'production' },
     resolve: {
       extensions,

@@ -19,5 +19,17 @@ declare module 'i18next' {
   interface ResourceNamespaceMap extends AppWording {}
 }
 
+// Metro inlines imports, so a language is loaded only when its function is called.
+const WORDING = {
+  de: () => de,
+  en: () => en,
+  es: () => es,
+  fr: () => fr,
+  it: () => it,
+  nl: () => nl,
+  pt: () => pt,
+  tr: () => tr,
+};
+
 export const createAppTranslator = (language: Language) =>
-  createTranslator({ de, en, es, fr, it, nl, pt, tr }, language);
+  createTranslator({ en, [language]: WORDING[language]() }, language);
