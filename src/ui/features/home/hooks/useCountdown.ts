@@ -1,25 +1,40 @@
 import { useIsFocused } from '@react-navigation/native';
-import { countdownParts, millisecondsToNextTick } from '@turnout/core/schedule/countdown';
+import {
+  countdownParts,
+  millisecondsToNextTick,
+  type CountdownParts,
+} from '@turnout/core/schedule/countdown';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import { watchAppState } from '@ui/shared/hooks/watchAppState';
-import { useEffect, useReducer, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-/** The time left. Only the caller renders each second, and only while its screen is in front. */
-export function useCountdown(startsAt: string) {
+/** The time left. The caller renders again when one of `units` changes while its screen is in front. */
+export function useCountdown<Unit extends keyof CountdownParts>(
+  startsAt: string,
+  units: Unit[],
+): Pick<CountdownParts, Unit> {
   const { clock } = useRuntime();
   const isAppVisible = useSyncExternalStore(
     watchAppState,
     () => AppState.currentState !== 'background',
   );
   const isInFront = useIsFocused() && isAppVisible;
-  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
 
-  useEffect(() => {
-    if (!isInFront) return undefined;
-    const timer = setTimeout(tick, millisecondsToNextTick(clock.now(), startsAt));
-    return () => clearTimeout(timer);
-  }, [clock, startsAt, isInFront, ticks]);
+  const watchTicks = useCallback(
+    (onTick: () => void) => {
+      let timer: ReturnType<typeof setTimeout>;
+      function tick() {
+        timer = setTimeout(tick, millisecondsToNextTick(clock.now(), startsAt));
+        onTick();
+      }
+      if (isInFront) tick();
+      return () => clearTimeout(timer);
+    },
+    [clock, startsAt, isInFront],
+  );
+  const read = () => countdownParts(clock.now(), startsAt);
+  useSyncExternalStore(watchTicks, () => units.map(unit => read()[unit]).join());
 
-  return countdownParts(clock.now(), startsAt);
+  return read();
 }
