@@ -3,6 +3,7 @@ import type { Draft } from '@data/sync/writer';
 import { isPremium } from '@turnout/core/model/team';
 import { membershipOfUser, type TeamState } from '@turnout/core/model/teamState';
 import { useCallback, useRef } from 'react';
+import type { EqualityFn } from 'react-redux';
 
 import { useNow } from './useNow';
 import { useSession, useUserState } from './useSession';
@@ -11,14 +12,17 @@ import { useSession, useUserState } from './useSession';
 export const useOpenTeamId = () => useUserState(state => selectOpenTeam(state)?.team.id);
 
 /** A part of the open team. The screen renders again only when that part changes. */
-export function useTeamState<Value>(select: (state: TeamState) => Value): Value {
+export function useTeamState<Value>(
+  select: (state: TeamState) => Value,
+  isSame?: EqualityFn<Value>,
+): Value {
   // When the team goes, its screens can render once more before they close.
   const last = useRef<TeamState>(undefined);
   return useUserState(state => {
     last.current = selectOpenTeam(state) ?? last.current;
     if (!last.current) throw new Error('No team is open.');
     return select(last.current);
-  });
+  }, isSame);
 }
 
 /** All of the open team. The screen renders again on any change to it. */

@@ -1,26 +1,24 @@
 import { SPORT_TRAITS } from '@turnout/core/model/sports';
 import type { Leader } from '@turnout/core/stats/players';
-import { yearStats } from '@turnout/core/stats/yearStats';
 import { Button } from '@ui/shared/components/Button';
 import { Card } from '@ui/shared/components/Card';
 import { EmptyState } from '@ui/shared/components/EmptyState';
 import { Row } from '@ui/shared/components/Row';
 import { RowGroup } from '@ui/shared/components/RowGroup';
-import { useWholeTeam } from '@ui/shared/hooks/useTeam';
+import { useTeam } from '@ui/shared/hooks/useTeam';
 import { useNavigator } from '@ui/shared/navigation/routes';
 import { RecordSummary } from '@ui/shared/team/RecordSummary';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useYearStats } from '../hooks/useYearStats';
 import { Leaderboard } from './Leaderboard';
 import { MonthChart } from './MonthChart';
 
 export function PerformanceView({ year }: { year: number }) {
   const { t } = useTranslation(['stats', 'results', 'terms']);
   const { navigate } = useNavigator();
-  const state = useWholeTeam();
-  const { teamUnit } = SPORT_TRAITS[state.team.sport];
-  const stats = useMemo(() => yearStats(state, year), [state, year]);
+  const { teamUnit } = SPORT_TRAITS[useTeam().sport];
+  const stats = useYearStats(year);
   const openHistory = () => navigate('History');
   const matchesOf = ({ played }: Leader) => t('terms:count.matches', { count: played });
 
