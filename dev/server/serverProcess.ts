@@ -6,11 +6,11 @@ import { createHttpBackend } from '@data/api/httpBackend';
 import type { Environment } from '@turnout/server/config/settings';
 import getPort from 'get-port';
 
+import manifest from '../../package.json';
+
 /** The release server in a process of its own, with only the given settings. */
-export function spawnServer(environment: Environment, entry = 'server/src/main.ts') {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry], {
-    env: environment as NodeJS.ProcessEnv,
-  });
+export function spawnServer(environment: Environment, command = manifest.scripts.server) {
+  const child = spawn(command, { shell: true, env: { PATH: process.env.PATH, ...environment } });
   process.once('exit', () => child.kill());
   const server = {
     child,
@@ -23,10 +23,10 @@ export function spawnServer(environment: Environment, entry = 'server/src/main.t
 }
 
 /** Resolves once it is ready. */
-export async function startServerProcess(environment: Environment, entry?: string) {
+export async function startServerProcess(environment: Environment, command?: string) {
   const PORT = environment.PORT ?? String(await getPort({ host: '127.0.0.1' }));
   const backend = createHttpBackend(`http://127.0.0.1:${PORT}`);
-  const server = spawnServer({ ...environment, PORT, PUBLIC_URL: backend.address }, entry);
+  const server = spawnServer({ ...environment, PORT, PUBLIC_URL: backend.address }, command);
   while (!(await backend.send({ method: 'GET', path: '/ready' }).catch(() => false))) {
     if (server.child.exitCode !== null) throw new Error(server.output);
     await pause(50);
