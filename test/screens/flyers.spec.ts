@@ -15,6 +15,12 @@ test('every flyer, as it is exported', async ({ openProofs }) => {
   }
 });
 
+test('every flyer in German', async ({ page, openProofs }) => {
+  await page.setViewportSize({ width: 2400, height: 1200 });
+  await openProofs('usual', 'de-DE');
+  await page.screenshot({ path: 'out/screens/flyers-german.png', fullPage: true });
+});
+
 test('Flyer Studio', async ({ server, openPhone }) => {
   const { person, team } = await demoPerson(server);
   await setPremium(server, team, null);

@@ -74,6 +74,14 @@ test('the nudge mail and the pages that it leads to', async ({ server, page }) =
   await button(page, 'Going').first().click();
   await expect(page.getByText('You’re going.')).toBeVisible();
   await shoot(page, 'page-answer');
+  await player.call('PATCH', '/account', { locale: 'de-DE' });
+  await manager.call('PATCH', `/matches/${match.id}`, { startsAt: eveningIn(4) });
+  const germanMail = () =>
+    teamMailTo(server, player).find(({ subject }) => /^Verlegt/.test(subject));
+  await expect.poll(germanMail).toBeDefined();
+  await page.goto('about:blank');
+  await page.setContent(germanMail().html);
+  await shoot(page, 'mail-moved-german');
   await page.goto(linkIn(mail.text, 'unsubscribe'));
   await shoot(page, 'page-unsubscribe');
   await button(page, 'Stop team emails').click();

@@ -22,14 +22,18 @@ async function expectAccessible(page) {
     .toEqual([]);
 }
 
+/** Lets fonts load, and layouts that measure themselves come to rest. */
+export const settle = page =>
+  page.evaluate(() =>
+    document.fonts.ready.then(() => new Promise(resolve => setTimeout(resolve, 150))),
+  );
+
 /** Writes the page to out/screens, small and dark and then large and light, and checks each with axe. */
 export async function shoot(page, name) {
   for (const { colorScheme, ...size } of LOOKS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(size);
-    await page.evaluate(() =>
-      document.fonts.ready.then(() => new Promise(resolve => setTimeout(resolve, 150))),
-    );
+    await settle(page);
     await page.screenshot({ path: `out/screens/${name}-${colorScheme}.png` });
     await expectAccessible(page);
   }

@@ -67,6 +67,7 @@ export function Button({
 const styles = StyleSheet.create({
   button: {
     minHeight: 48,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

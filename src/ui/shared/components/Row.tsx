@@ -13,6 +13,8 @@ export type RowProps = Pick<PressableProps, 'role' | 'aria-checked' | 'aria-labe
   detail?: string;
   /** The current setting, at the row's end. */
   value?: string;
+  /** A chip beside the title, or under a long one. */
+  badge?: ReactNode;
   icon?: IconName;
   leading?: ReactNode;
   /** In place of the chevron that a pressable row ends with; null for nothing. */
@@ -26,6 +28,7 @@ export function Row({
   title,
   detail,
   value,
+  badge,
   icon,
   leading,
   trailing,
@@ -50,6 +53,7 @@ export function Row({
               {value}
             </Text>
           )}
+          {badge}
         </Stack>
         {!!detail && (
           <Text variant="meta" tone="secondary">

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useWidth } from '../hooks/useWidth';
 import { SyncStatus } from '../sync/SyncStatus';
 import { themedStyles } from '../theme/theme';
 import { SPACE, TOUCH_SIZE } from '../theme/tokens';
 import { RoundButton } from './RoundButton';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+const WIDTH_FOR_TAB_TITLE = 350;
 
 type ScreenProps = {
   /** A tab or a first screen has a large title; a pushed one has a back button. */
@@ -29,13 +32,20 @@ function Header({ kind, title, actions }: ScreenProps) {
   const { t } = useTranslation('common');
   const navigation = useNavigation();
   const styles = useStyles();
+  const { width = Infinity, onLayout } = useWidth();
   const isPushed = kind === 'pushed';
+  const largeTitle = width < WIDTH_FOR_TAB_TITLE ? 'title' : 'tabTitle';
   return (
-    <Stack row gap="sm" style={styles.header}>
+    <Stack row gap="sm" style={styles.header} onLayout={onLayout}>
       {isPushed && <RoundButton icon="arrow-left" label={t('back')} onPress={navigation.goBack} />}
       <Stack grow>
         {typeof title === 'string' ? (
-          <Text role="heading" variant={isPushed ? 'cardTitle' : 'tabTitle'} centered={isPushed}>
+          <Text
+            role="heading"
+            variant={isPushed ? 'cardTitle' : largeTitle}
+            centered={isPushed}
+            maxFontSizeMultiplier={isPushed ? 1.25 : 1}
+          >
             {title}
           </Text>
         ) : (

@@ -16,12 +16,10 @@ export function Section({
 }) {
   return (
     <Stack gap="sm" style={styles.section}>
-      <Stack row gap="sm">
-        <Stack grow>
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
-        </Stack>
+      <Stack row wrap gap="sm" justify="space-between">
+        <Text role="heading" variant="section" style={styles.title}>
+          {title}
+        </Text>
         {action}
       </Stack>
       {children}
@@ -29,4 +27,4 @@ export function Section({
   );
 }
 
-const styles = StyleSheet.create({ section: { marginTop: SPACE.xs } });
+const styles = StyleSheet.create({ section: { marginTop: SPACE.xs }, title: { maxWidth: '100%' } });

@@ -8,10 +8,18 @@ import { RADIUS } from '../theme/tokens';
 
 export type FieldProps = { label: string; hint?: string; error?: string };
 
-export function FieldError({ error }: { error?: string }) {
-  if (!error) return null;
+/** The line under a field: its error, or else its hint. */
+export function FieldNote({ hint, error }: Omit<FieldProps, 'label'>) {
+  if (!error)
+    return (
+      !!hint && (
+        <Text variant="meta" tone="secondary">
+          {hint}
+        </Text>
+      )
+    );
   return (
-    <Text role="alert" aria-live="polite" variant="meta" tone="danger">
+    <Text key="error" role="alert" aria-live="polite" variant="meta" tone="danger">
       {error}
     </Text>
   );
@@ -32,12 +40,7 @@ export function Field({
       <View style={[styles.box, isFocused && styles.focused, !!error && styles.wrong]}>
         {children}
       </View>
-      <FieldError error={error} />
-      {!error && !!hint && (
-        <Text variant="meta" tone="secondary">
-          {hint}
-        </Text>
-      )}
+      <FieldNote hint={hint} error={error} />
     </Stack>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { StyleSheet } from 'react-native';
+
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { RoundButton } from '../components/RoundButton';
@@ -14,19 +16,14 @@ type PictureFieldProps = {
   children: ReactNode;
 };
 
-export function PictureField({
-  labels,
-  hasPicture,
-  upload,
-
-  children,
-}: PictureFieldProps) {
+export function PictureField({ labels, hasPicture, upload, children }: PictureFieldProps) {
   return (
     <Card>
-      <Stack row gap="lg">
+      <Stack row wrap gap="lg" justify="center">
         {children}
-        <Stack row wrap grow gap="sm">
+        <Stack row gap="sm" style={styles.buttons}>
           <Button
+            grow
             kind="secondary"
             icon="image-outline"
             label={hasPicture ? labels.change : labels.add}
@@ -41,3 +38,5 @@ export function PictureField({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { flexGrow: 1, maxWidth: '100%' } });

@@ -73,5 +73,5 @@ export function RsvpCard({ match, hasStarted }: { match: Match; hasStarted: bool
 
 const styles = StyleSheet.create({
   card: { padding: SPACE.md, paddingBottom: SPACE.lg },
-  half: { flexGrow: 1, minWidth: '48%' },
+  half: { flexGrow: 1, minWidth: '40%' },
 });

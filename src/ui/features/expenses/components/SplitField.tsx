@@ -3,7 +3,7 @@ import { Button } from '@ui/shared/components/Button';
 import { Pill } from '@ui/shared/components/Pill';
 import { Stack } from '@ui/shared/components/Stack';
 import { SwitchRow } from '@ui/shared/components/SwitchRow';
-import { FieldError } from '@ui/shared/forms/Field';
+import { FieldNote } from '@ui/shared/forms/Field';
 import { useTable } from '@ui/shared/hooks/useTeam';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -39,7 +39,7 @@ export function SplitField({ value, onChange, error, typedAmount, going }: Split
         value={value !== null}
         onChange={isOn => onChange(isOn ? (saved ?? going) : null)}
       />
-      <FieldError error={error} />
+      <FieldNote error={error} />
       {value && (
         <>
           <Stack row wrap>

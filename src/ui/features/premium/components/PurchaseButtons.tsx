@@ -16,7 +16,7 @@ export function PurchaseButtons({ billing, state }: { billing: Billing; state: P
         kind="secondary"
         icon="restore"
         label={t('restore')}
-        grow={isActive}
+        grow
         isBusy={restore.isRunning}
         disabled={buy.isRunning}
         onPress={restore.run}

@@ -17,7 +17,8 @@ export function MemberRow({ member }: { member: Membership }) {
       leading={<Avatar player={member} />}
       title={member.playerName}
       detail={factsOf(member) || (isManager ? undefined : t('role.player'))}
-      trailing={isManager && <Chip tone="accent" label={t('role.manager')} />}
+      trailing={null}
+      badge={isManager && <Chip tone="accent" label={t('role.manager')} />}
       onPress={() => navigate('Player', { membershipId: member.id })}
     />
   );

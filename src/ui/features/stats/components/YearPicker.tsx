@@ -27,7 +27,9 @@ export function YearPicker({ years, value, onChange }: YearPickerProps) {
 
   return (
     <Touchable aria-label={t('chosenYear', { year: value })} onPress={pick} style={styles.pill}>
-      <Text variant="button">{value}</Text>
+      <Text variant="button" maxFontSizeMultiplier={1.2}>
+        {value}
+      </Text>
       <Icon name="chevron-down" size={20} />
     </Touchable>
   );

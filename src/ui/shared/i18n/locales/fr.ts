@@ -754,7 +754,7 @@ export const fr: typeof en = {
       title: 'Historique',
       search: 'Chercher un adversaire',
       allYears: 'Tout',
-      record: '{{wins}}V {{draws}}N {{losses}}D · {{goalsFor}}:{{goalsAgainst}}',
+      record: '{{wins}} V, {{draws}} N, {{losses}} D · {{goalsFor}}:{{goalsAgainst}}',
       emptyTitle: 'Pas encore de match passé',
       emptyMessage: 'Une fois joués, les matchs apparaissent ici avec leur score.',
       addPast: 'Ajouter un match passé',
