@@ -35,7 +35,7 @@ test('a player edits their own details offline, and nobody else’s', async () =
   await screen.findByText('Enter a number');
   await type('Shirt number', '0');
   await press('Save');
-  await expectText('0 · You');
+  await expectText('#0 · You');
   expect(screen.getByText('Offline – changes pending')).toBeOnTheScreen();
 });
 
@@ -77,6 +77,6 @@ test('a slow save that ends after its editor was left closes no other screen', a
   await pressInSheet('Discard');
 
   await act(async () => letSaveEnd());
-  await expectText('77');
+  await expectText('#77');
   await expectText('Manage');
 });
