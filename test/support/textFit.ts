@@ -32,7 +32,7 @@ export function scaleText(scale: number) {
 export function findTextFaults() {
   const SLACK = 1.5;
 
-  function linesOf(node, start = 0, end = node.length) {
+  function linesOf(node, start, end) {
     const range = document.createRange();
     range.setStart(node, start);
     range.setEnd(node, end);
@@ -58,7 +58,9 @@ export function findTextFaults() {
     const nodes = [...element.childNodes].filter(node => node.nodeType === Node.TEXT_NODE);
     return nodes.flatMap(node =>
       [...node.data.matchAll(/[^\s\u00AD\u200B/–-]+/g)].flatMap(({ 0: word, index }) => {
-        const lines = linesOf(node, index, index + word.length);
+        // A soft hyphen is measured with the letter after it.
+        const start = node.data[index - 1] === '\u00AD' ? index + 1 : index;
+        const lines = linesOf(node, start, index + word.length);
         // An address has no better place to break.
         if (new Set(lines.map(line => line.bottom)).size > 1 && !word.includes('@'))
           return [`"${word}" breaks`];
@@ -70,7 +72,7 @@ export function findTextFaults() {
   // Flyers have a check of their own, and the ad is its vendor's.
   return [
     ...document.querySelectorAll(
-      '[dir=auto]:not(input, textarea, [data-testid=artwork] *, aside *)',
+      '[dir=auto]:not(input, textarea, [inert] *, [data-testid=artwork] *, aside *)',
     ),
   ]
     .filter(element => element.checkVisibility({ opacityProperty: true, visibilityProperty: true }))

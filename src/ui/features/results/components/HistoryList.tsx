@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { HistoryFilter, HistoryItem } from '../hooks/useHistory';
-import { useRoomForPictures } from '../hooks/useRoomForPictures';
+import { useRoomForPictures } from '@ui/shared/team/useRoomForPictures';
 import { PastMatchRow } from './PastMatchRow';
 
 function YearHeading({ year, record }: HistoryItem & { kind: 'year' }) {

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ResultForm } from '../hooks/useResultForm';
-import { useRoomForPictures } from '../hooks/useRoomForPictures';
+import { useRoomForPictures } from '@ui/shared/team/useRoomForPictures';
 import { ScorerRow, type EnteredFigure } from './ScorerRow';
 
 export function ScorerList({

@@ -9,6 +9,7 @@ import { useNavigator } from '@ui/shared/navigation/routes';
 import { Avatar } from '@ui/shared/team/Avatar';
 import { themedStyles } from '@ui/shared/theme/theme';
 import { SPACE } from '@ui/shared/theme/tokens';
+import { useRoomForPictures } from '@ui/shared/team/useRoomForPictures';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -28,16 +29,18 @@ export function Leaderboard({ title, leaders, figureOf, detailOf }: LeaderboardP
   const styles = useStyles();
   const memberships = useTable('memberships');
   const [showsAll, setShowsAll] = useState(false);
+  const { hasPicture, onLayout } = useRoomForPictures();
   if (leaders.length === 0) return null;
 
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} onLayout={onLayout}>
       <Text role="heading" variant="cardTitle">
         {title}
       </Text>
       <View role="list" aria-label={title}>
         {(showsAll ? leaders : leaders.slice(0, SHOWN_AT_FIRST)).map((leader, index) => {
           const { membershipId, playerName, rank } = leader;
+          const player = memberships[membershipId] ?? { playerName, photoUrl: null };
           return (
             <View key={membershipId} role="listitem" style={index > 0 && styles.divided}>
               <Row
@@ -48,7 +51,7 @@ export function Leaderboard({ title, leaders, figureOf, detailOf }: LeaderboardP
                     <Text variant="meta" tone="secondary" style={styles.rank}>
                       {rank}
                     </Text>
-                    <Avatar player={memberships[membershipId] ?? { playerName, photoUrl: null }} />
+                    {hasPicture && <Avatar player={player} />}
                   </Stack>
                 }
                 trailing={<Text variant="figure">{figureOf(leader)}</Text>}
