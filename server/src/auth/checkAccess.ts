@@ -1,5 +1,6 @@
-import DataLoader from 'dataloader';
 import type pg from 'pg';
+
+import { gathered } from '../db/gathered';
 
 type Question = { tokenHash: Buffer; teamId?: string };
 
@@ -21,7 +22,7 @@ const CHECK = `
  * Requests that arrive together share one prepared statement. Nothing is cached.
  */
 export function createAccessCheck(pool: pg.Pool, clock: () => string) {
-  async function checkAll(questions: readonly Question[]) {
+  return gathered(async (questions: Question[]) => {
     const values = [
       questions.map(each => each.tokenHash),
       questions.map(each => each.teamId),
@@ -29,9 +30,7 @@ export function createAccessCheck(pool: pg.Pool, clock: () => string) {
     ];
     const { rows } = await pool.query<Access>({ name: 'checkAccess', text: CHECK, values });
     return rows.map(row => (row.userId ? row : undefined));
-  }
-  const loader = new DataLoader(checkAll, { cache: false, batchScheduleFn: setImmediate });
-  return (question: Question) => loader.load(question);
+  });
 }
 
 export type AccessCheck = ReturnType<typeof createAccessCheck>;

@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 /** A team, named by its own id or by one of its matches. */
 export type TeamRef = { teamId: string } | { matchId: string };
 
-export function teamIdOf(team: TeamRef) {
+function teamIdOf(team: TeamRef) {
   return 'teamId' in team
     ? sql.val(team.teamId)
     : sql<string>`(SELECT team_id FROM matches WHERE id = ${team.matchId})`;

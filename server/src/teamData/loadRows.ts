@@ -20,38 +20,50 @@ export const ALL_ROWS = sql`true`;
 
 export type LoadedRows = TeamPatch & { team: Team };
 
-function membershipFilter({ memberships }: Needs) {
+/** What stands in the SQL for one of the needs' ids. */
+type IdOf = (need: keyof Needs) => unknown;
+
+function membershipFilter({ memberships }: Needs, idOf: IdOf) {
   if (memberships === 'all') return ALL_ROWS;
-  return memberships && sql`id = ANY(${memberships}) OR former_ids && ${memberships}`;
+  return (
+    memberships && sql`id = ANY(${idOf('memberships')}) OR former_ids && ${idOf('memberships')}`
+  );
 }
 
-const naming = (table: string, column: string, membershipId: string) =>
+const naming = (table: string, column: string, membershipId: unknown) =>
   sql`SELECT ${sql.ref(column)} FROM ${sql.table(table)} WHERE membership_id = ${membershipId}`;
 
-function matchFilter({ match, series, matchesAnsweredBy, historyOf }: Needs, now: string) {
-  if (historyOf) {
-    return sql`player_of_match_id = ${historyOf}
-      OR id IN (${naming('attendance', 'match_id', historyOf)} UNION ${naming('player_stats', 'match_id', historyOf)})`;
+function matchFilter(needs: Needs, idOf: IdOf, now: string) {
+  const [match, member] = [idOf('match'), idOf('historyOf')];
+  if (needs.historyOf) {
+    return sql`player_of_match_id = ${member} OR id = ANY(ARRAY(
+      ${naming('attendance', 'match_id', member)} UNION ${naming('player_stats', 'match_id', member)}))`;
   }
-  if (matchesAnsweredBy)
-    return sql`starts_at > ${now} AND id IN (${naming('attendance', 'match_id', matchesAnsweredBy)})`;
-  if (series)
+  if (needs.matchesAnsweredBy) {
+    return sql`starts_at > ${now} AND id IN (${naming('attendance', 'match_id', idOf('matchesAnsweredBy'))})`;
+  }
+  if (needs.series)
     return sql`id = ${match} OR series_id = (SELECT series_id FROM matches WHERE id = ${match})`;
-  return match ? sql`id = ${match}` : undefined;
+  return needs.match ? sql`id = ${match}` : undefined;
 }
 
-function expenseFilter({ expense, expensesOfMatch, anyExpense, historyOf }: Needs) {
-  if (historyOf) return sql`id IN (${naming('expense_shares', 'expense_id', historyOf)})`;
-  if (anyExpense) return sql`id = (SELECT id FROM expenses WHERE team_id = teams.id LIMIT 1)`;
-  if (expensesOfMatch) return sql`match_id = ${expensesOfMatch}`;
-  return expense ? sql`id = ${expense}` : undefined;
+function expenseFilter(needs: Needs, idOf: IdOf) {
+  if (needs.historyOf)
+    return sql`id IN (${naming('expense_shares', 'expense_id', idOf('historyOf'))})`;
+  if (needs.anyExpense) return sql`id = (SELECT id FROM expenses WHERE team_id = teams.id LIMIT 1)`;
+  if (needs.expensesOfMatch) return sql`match_id = ${idOf('expensesOfMatch')}`;
+  return needs.expense ? sql`id = ${idOf('expense')}` : undefined;
 }
 
-export function selectionFor(needs: Needs, now: string): Selection {
+export function selectionFor(
+  needs: Needs,
+  now: string,
+  idOf: IdOf = need => needs[need],
+): Selection {
   return {
-    memberships: membershipFilter(needs),
-    matches: matchFilter(needs, now),
-    expenses: expenseFilter(needs),
+    memberships: membershipFilter(needs, idOf),
+    matches: matchFilter(needs, idOf, now),
+    expenses: expenseFilter(needs, idOf),
     attendance: needs.attendance,
   };
 }

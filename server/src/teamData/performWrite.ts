@@ -1,5 +1,4 @@
 import { LIMITS } from '@turnout/core/model/limits';
-import type { Membership } from '@turnout/core/model/membership';
 import type { RowTable } from '@turnout/core/model/teamState';
 import { refuse } from '@turnout/core/refusal';
 import { applyWrite, ruleOf, type Write } from '@turnout/core/writes/rulebook';
@@ -7,41 +6,17 @@ import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
 import type { Dependencies } from '../dependencies';
-import { teamIdOf, type TeamRef } from './access';
-import { selectedRows, selectionFor, stateOf, type LoadedRows } from './loadRows';
-import { forPhones } from './rowsAsJson';
-import { earlierReceipt, recordReceipt, type Receipt, type WriteKey } from './writeKeys';
+import type { TeamRef } from './access';
+import { loadForWrites, type Author, type Loaded, type Receipt } from './loadForWrites';
+import { stateOf } from './loadRows';
 
-type WriteRequest = {
-  team: TeamRef;
-  write: Write;
-  /** A signed-in user with the write's Idempotency-Key, or a membership acting as a player. */
-  by: { userId: string; key?: string } | { membershipId: string };
-};
-
-type Loaded = { earlier: Receipt | null; revision: number; actors: Membership[]; rows: LoadedRows };
+type WriteRequest = { team: TeamRef; write: Write; by: Author };
 
 /** A key counts for one kind of write on one row, so reusing it elsewhere cannot swallow a write. */
-function keyOf({ by, team, write }: WriteRequest): WriteKey | undefined {
-  if (!('userId' in by) || !by.key) return undefined;
+function withFullKey({ by, team, write }: WriteRequest): Author {
+  if (!('userId' in by) || !by.key) return by;
   const subject = ruleOf(write.kind).creates && 'teamId' in team ? team.teamId : write.id;
-  return { userId: by.userId, key: `${by.key} ${write.kind} ${subject}` };
-}
-
-/** Finds the earlier receipt even with no team: a repeated write may have deleted the match, or left. */
-async function load(db: Database, request: WriteRequest, now: string) {
-  const { by, team, write } = request;
-  const isActor =
-    'userId' in by
-      ? sql`active AND user_id = ${by.userId}`
-      : sql`active AND memberships.id = ${by.membershipId}`;
-  const { rows } = await sql<Loaded>`
-    SELECT revision, ${earlierReceipt(keyOf(request))} AS earlier,
-      ${forPhones.list('memberships', isActor)} AS actors,
-      ${selectedRows(selectionFor(ruleOf(write.kind).needs(write), now))} AS rows
-    FROM (SELECT) AS always LEFT JOIN teams ON id = ${teamIdOf(team)}
-      AND EXISTS (SELECT FROM memberships WHERE team_id = teams.id AND ${isActor})`.execute(db);
-  return rows[0] as Loaded;
+  return { ...by, key: `${by.key} ${write.kind} ${subject}` };
 }
 
 /** An id names one row of a team, once: deleting goes by id alone, and nothing deleted comes back. */
@@ -58,45 +33,43 @@ async function checkRoom(db: Database, table: RowTable, teamId: string, id: stri
   if (count >= LIMITS[table]) refuse(`too_many_${table}`, { limit: LIMITS[table] });
 }
 
-/** Loads the rows that the rule needs and runs it. A repeat has only its receipt, and no change. */
-async function decide(db: Database, request: WriteRequest, clock: () => string) {
-  const { write, by } = request;
-  const rule = ruleOf(write.kind);
-  const loaded = await load(db, request, clock());
-  if (loaded.earlier) return { receipt: loaded.earlier };
+/** Runs the rule. A repeat has only its receipt, and no change. */
+function decide(loaded: Loaded | undefined, write: Write, by: Author, now: string) {
+  if (loaded?.earlier) return { receipt: loaded.earlier };
+  const actor = loaded?.actors[0];
+  if (!actor) return refuse('not_found');
 
-  const actor = loaded.actors[0] ?? refuse('not_found');
   const before = stateOf(loaded.rows);
-  // Read after the rows, so that it is not before any of their stamps.
-  const now = clock();
   const acting = 'userId' in by ? actor : ({ id: actor.id, role: 'player' } as const);
   const { patch, reply, overtaken = [] } = applyWrite(before, write, acting, now);
-
   const revision = loaded.revision + 1;
-  const receipt = { reply: rule.reply.parse(reply), revision, overtaken };
-  const key = keyOf(request);
-  return {
-    receipt,
-    change: { before, patch, revision, actor, alongside: key && recordReceipt(key, receipt, now) },
-  };
+  const receipt = { reply: ruleOf(write.kind).reply.parse(reply), revision, overtaken };
+  const writeKey =
+    'userId' in by && by.key ? { ...by, key: by.key, receipt, createdAt: now } : undefined;
+  return { receipt, change: { before, patch, revision, actor, writeKey } };
 }
 
-/** Runs one of the rulebook's writes: most in two statements, the rest again under the team's lock. */
+/** Runs one of the rulebook's writes: most in two shared statements, the rest again under the team's lock. */
 export async function performWrite(
-  { db, teams, clock }: Dependencies,
+  { teams, clock }: Dependencies,
   request: WriteRequest,
 ): Promise<Receipt> {
-  const { creates } = ruleOf(request.write.kind);
-  const first = await decide(db, request, clock);
+  const { team, write } = request;
+  const { creates, needs } = ruleOf(write.kind);
+  const by = withFullKey(request);
+  const question = { ...team, ...by, ...needs(write), now: clock() };
+
+  // The clock is read after the rows, so that it is not before any of their stamps.
+  const first = decide(await teams.loadAtOnce(question), write, by, clock());
   if (!first.change || (!creates && (await teams.storeAtOnce(first.change)))) return first.receipt;
 
   const teamId = first.change.before.team.id;
-  return teams.transaction(async transaction => {
-    await transaction.lock(teamId);
-    const { receipt, change } = await decide(transaction.db, request, clock);
-    if (creates && change?.patch[creates])
-      await checkRoom(transaction.db, creates, teamId, request.write.id);
-    if (change) await transaction.store(change);
+  return teams.transaction(async ({ db, lock, store }) => {
+    await lock(teamId);
+    const [loaded] = await loadForWrites(db, [question]);
+    const { receipt, change } = decide(loaded, write, by, clock());
+    if (creates && change?.patch[creates]) await checkRoom(db, creates, teamId, write.id);
+    if (change) await store(change);
     return receipt;
   });
 }

@@ -3,8 +3,11 @@ import type { TeamPatch, TeamState } from '@turnout/core/model/teamState';
 import { refuse } from '@turnout/core/refusal';
 
 import type { Database } from '../db/database';
+import { gathered } from '../db/gathered';
+import { formOf, loadForWrites, type Loaded, type Question } from './loadForWrites';
 import { loadRows, type Selection } from './loadRows';
-import { storePatch, type Revised } from './storePatch';
+import { storePatches } from './storePatches';
+import type { Revised } from './storeSteps';
 import type { TeamSignals } from './teamSignals';
 
 /** `before` holds only the rows that were loaded. `actor` is absent when no member made the change. */
@@ -36,6 +39,7 @@ export type TeamTransaction = {
 export function createTeamWriter(database: Database, signals: TeamSignals) {
   const listeners: { listener: ChangeListener; concerns: Concerns }[] = [];
   const listenersOf = (change: TeamChange) => listeners.filter(({ concerns }) => concerns(change));
+  const storeWithOthers = gathered((changes: TeamChange[]) => storePatches(database, changes));
 
   function within(db: Database, changedTeams: Set<string>): TeamTransaction {
     async function lock(teamId: string) {
@@ -48,7 +52,8 @@ export function createTeamWriter(database: Database, signals: TeamSignals) {
       return team?.revision ?? refuse('not_found');
     }
     async function store(change: TeamChange) {
-      if (!(await storePatch(db, change))) throw new Error('A team changed while it was locked.');
+      const [isStored] = await storePatches(db, [change]);
+      if (!isStored) throw new Error('A team changed while it was locked.');
       for (const { listener } of listenersOf(change)) await listener(db, change);
       changedTeams.add(change.before.team.id);
     }
@@ -73,9 +78,13 @@ export function createTeamWriter(database: Database, signals: TeamSignals) {
       listeners.push({ listener, concerns });
     },
 
+    loadAtOnce: gathered<Question, Loaded>(questions => loadForWrites(database, questions), formOf),
+
     /** With no lock or transaction. False, with nothing stored, if it needs them after all. */
     async storeAtOnce(change: TeamChange): Promise<boolean> {
-      const isStored = listenersOf(change).length === 0 && (await storePatch(database, change));
+      if (change.patch.team || listenersOf(change).length > 0) return false;
+      // If the shared statement fails, each write finds out alone whose fault that was.
+      const isStored = await storeWithOthers(change).catch(() => false);
       if (isStored) signals.announce(change.before.team.id);
       return isStored;
     },

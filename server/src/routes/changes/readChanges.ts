@@ -5,13 +5,16 @@ import { packAttendance } from '@turnout/core/sync/packedAttendance';
 import { sql } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { gathered } from '../../db/gathered';
 import { forPhones } from '../../teamData/rowsAsJson';
+
+type Poll = { teamId: string; since: number };
 
 type ChangedRows = Omit<TeamChanges, 'attendance' | 'full'> &
   Pick<TeamState, 'attendance'> & { readers: string[] };
 
 /** One statement, so that the rows, the revision and who may read them agree. */
-async function readChanges(db: Database, teamId: string, since: number) {
+async function readChanges(db: Database, { teamId, since }: Poll) {
   const isNewer = sql`revision > ${since}`;
   const { rows } = await sql<ChangedRows>`
     SELECT revision, (SELECT epoch FROM sync_epoch LIMIT 1),
@@ -37,17 +40,16 @@ async function readChanges(db: Database, teamId: string, since: number) {
 
 /** A change wakes all of a team's polls at once, and they share one read that starts after the last has asked. */
 export function createChangeReader(db: Database) {
-  const aboutToStart = new Map<string, ReturnType<typeof readChanges>>();
+  const read = gathered(
+    async (polls: [Poll, ...Poll[]]) => {
+      const shared = await readChanges(db, polls[0]);
+      return polls.map(() => shared);
+    },
+    ({ teamId, since }) => `${teamId} ${since}`,
+  );
 
   return async (teamId: string, userId: string, since: number): Promise<TeamChanges> => {
-    const key = `${teamId} ${since}`;
-    const start = () => {
-      aboutToStart.delete(key);
-      return readChanges(db, teamId, since);
-    };
-    const read = aboutToStart.get(key) ?? new Promise(setImmediate).then(start);
-    aboutToStart.set(key, read);
-    const { readers, changes } = await read;
+    const { readers, changes } = await read({ teamId, since });
     return readers.includes(userId) ? changes : refuse('not_found');
   };
 }
