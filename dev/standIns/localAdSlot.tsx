@@ -9,7 +9,7 @@ function Banner() {
   return (
     <Stack row grow gap="md" justify="center" style={useStyles().banner}>
       <Chip label="Ad" />
-      <Text variant="meta" tone="secondary">
+      <Text variant="meta" tone="secondary" maxFontSizeMultiplier={1}>
         A sponsor’s banner goes here
       </Text>
     </Stack>

@@ -121,6 +121,26 @@ test('after that, an answer through one process still wakes a poll held by anoth
   assert.deepEqual((await reply).body.attendance.membershipIds, [player.membership.id]);
 });
 
+test('a connection cut just as a job finishes ends no process', async () => {
+  await query(`
+    CREATE SEQUENCE cuts;
+    CREATE FUNCTION cut_once() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      PERFORM pg_terminate_backend(pg_backend_pid()), pg_sleep(1) WHERE nextval('cuts') = 1;
+      RETURN OLD;
+    END $$;
+    CREATE TRIGGER cut BEFORE DELETE ON graphile_worker._private_jobs FOR EACH ROW EXECUTE FUNCTION cut_once();
+    SELECT graphile_worker.add_job('clearExpired')`);
+
+  await eventually(async () =>
+    assert.equal(
+      (await query("SELECT FROM graphile_worker.jobs WHERE task_identifier = 'clearExpired'"))
+        .rowCount,
+      0,
+    ),
+  );
+  for (const server of servers) await apiUser(server.backend).call('GET', '/ready');
+});
+
 test('logs carry request ids, and no token or address', async () => {
   const { manager } = await setUpTeam(backend);
   const { headers } = await manager.send('GET', `/sign-in?token=${manager.refreshToken}`);

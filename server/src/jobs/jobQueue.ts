@@ -48,11 +48,23 @@ function dropDeadJobs(pool: pg.Pool) {
     WHERE attempts >= max_attempts AND updated_at < now() - interval '7 days'))`);
 }
 
+const RESTART_MS = 5000;
+
+const loggerOver = (log: FastifyBaseLogger) =>
+  new Logger(() => (level, message, meta = {}) => {
+    if (level !== 'error') return;
+    // The library's own message about a failed job has the whole stack in it.
+    const { job, error: err } = meta as { job?: Job; error?: unknown };
+    if (job) log.error({ err, job: job.task_identifier, attempt: job.attempts }, 'job failed');
+    else log.error(message);
+  });
+
 /** Durable jobs in PostgreSQL. Each runs in one process, and again with backoff if it throws. */
 export function createJobQueue(pool: pg.Pool) {
   const taskList: TaskList = {};
   const recurring: CronItem[] = [];
   let runner: Runner | undefined;
+  let isStopped = false;
 
   function define<Payload>(name: string, work: (payload: Payload) => Promise<unknown>) {
     taskList[name] = async payload => void (await work(payload as Payload));
@@ -67,31 +79,35 @@ export function createJobQueue(pool: pg.Pool) {
   }
   repeat('dropDeadJobs', '50 3 * * *', () => dropDeadJobs(pool));
 
+  async function start(log: FastifyBaseLogger) {
+    runner = await run({
+      pgPool: pool,
+      taskList,
+      parsedCronItems: parseCronItems(recurring),
+      concurrency: 4,
+      noHandleSignals: true,
+      logger: loggerOver(log),
+      // Only in batches is a job's outcome recorded again after a lost connection, which otherwise ends the process.
+      preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    });
+    // The runner gives up when the database has been away for some minutes.
+    const startLater = () => {
+      runner = undefined;
+      setTimeout(() => isStopped || start(log).catch(startLater), RESTART_MS).unref();
+    };
+    runner.promise.then(startLater, startLater);
+  }
+
   return {
     /** Returns the function that adds such a job. */
     define,
 
     repeat,
 
-    async start(log: FastifyBaseLogger) {
-      const logger = new Logger(() => (level, message, meta = {}) => {
-        if (level !== 'error') return;
-        // The library's own message about a failed job has the whole stack in it.
-        const { job, error: err } = meta as { job?: Job; error?: unknown };
-        if (job) log.error({ err, job: job.task_identifier, attempt: job.attempts }, 'job failed');
-        else log.error(message);
-      });
-      runner = await run({
-        pgPool: pool,
-        taskList,
-        parsedCronItems: parseCronItems(recurring),
-        concurrency: 4,
-        noHandleSignals: true,
-        logger,
-      });
-    },
+    start,
 
     async stop() {
+      isStopped = true;
       await runner?.stop();
     },
   };

@@ -66,7 +66,7 @@ export const SPORT_TRAITS = {
     icon: 'handball',
     durationMin: 75,
     minPlayers: 7,
-    positions: ['goalkeeper', 'winger', 'back', 'pivot'],
+    positions: ['goalkeeper', 'wing', 'back', 'linePlayer'],
     pitch: 'hall',
   },
   other: {

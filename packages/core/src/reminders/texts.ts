@@ -83,13 +83,9 @@ export function noticeTexts(
       names && `${heading} (${members.length})\n${names}`;
     return [
       `${fixture(match)}\n${whenAndWhere(match)}`,
-      group(t('terms:standing.going'), going, numbered(going)),
-      group(t('terms:standing.waiting'), waiting, numbered(waiting)),
-      group(
-        t('terms:standing.noAnswer'),
-        noAnswer,
-        noAnswer.map(each => each.playerName).join(', '),
-      ),
+      group(t('terms:group.going'), going, numbered(going)),
+      group(t('terms:group.waiting'), waiting, numbered(waiting)),
+      group(t('terms:group.noAnswer'), noAnswer, noAnswer.map(each => each.playerName).join(', ')),
       missing > 0 && t('terms:moreNeeded', { count: missing }),
     ]
       .filter(Boolean)
