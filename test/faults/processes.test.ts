@@ -121,26 +121,6 @@ test('after that, an answer through one process still wakes a poll held by anoth
   assert.deepEqual((await reply).body.attendance.membershipIds, [player.membership.id]);
 });
 
-test('a connection cut just as a job finishes ends no process', async () => {
-  await query(`
-    CREATE SEQUENCE cuts;
-    CREATE FUNCTION cut_once() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
-      PERFORM pg_terminate_backend(pg_backend_pid()), pg_sleep(1) WHERE nextval('cuts') = 1;
-      RETURN OLD;
-    END $$;
-    CREATE TRIGGER cut BEFORE DELETE ON graphile_worker._private_jobs FOR EACH ROW EXECUTE FUNCTION cut_once();
-    SELECT graphile_worker.add_job('clearExpired')`);
-
-  await eventually(async () =>
-    assert.equal(
-      (await query("SELECT FROM graphile_worker.jobs WHERE task_identifier = 'clearExpired'"))
-        .rowCount,
-      0,
-    ),
-  );
-  for (const server of servers) await apiUser(server.backend).call('GET', '/ready');
-});
-
 test('logs carry request ids, and no token or address', async () => {
   const { manager } = await setUpTeam(backend);
   const { headers } = await manager.send('GET', `/sign-in?token=${manager.refreshToken}`);
@@ -156,6 +136,23 @@ test('asked to stop, it answers the polls that it holds and exits cleanly', asyn
   servers[1].child.kill('SIGTERM');
 
   assert.deepEqual([(await reply).status, await servers[1].exited], [204, 0]);
+});
+
+test('a connection cut just as a job finishes stops neither the server nor its jobs', async () => {
+  await query(`
+    CREATE SEQUENCE cuts;
+    CREATE FUNCTION cut_once() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN
+      PERFORM pg_terminate_backend(pg_backend_pid()), pg_sleep(1) WHERE nextval('cuts') = 1;
+      RETURN OLD;
+    END $$;
+    CREATE TRIGGER cut BEFORE DELETE ON graphile_worker._private_jobs FOR EACH ROW EXECUTE FUNCTION cut_once()`);
+  const addJob = async () =>
+    (await query("SELECT id FROM graphile_worker.add_job('clearExpired')")).rows[0].id;
+  await addJob();
+  await eventually(() => assert.match(servers[0].output, /Failed to complete jobs/));
+
+  const waiting = `SELECT FROM graphile_worker.jobs WHERE id = ${await addJob()}`;
+  await eventually(async () => assert.equal((await query(waiting)).rowCount, 0));
 });
 
 test('after a backup is restored, a phone syncs afresh although the revision has caught up', async () => {

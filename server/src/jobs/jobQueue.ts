@@ -48,7 +48,7 @@ function dropDeadJobs(pool: pg.Pool) {
     WHERE attempts >= max_attempts AND updated_at < now() - interval '7 days'))`);
 }
 
-const RESTART_MS = 5000;
+const RESTART_MS = 1000;
 
 const loggerOver = (log: FastifyBaseLogger) =>
   new Logger(() => (level, message, meta = {}) => {
@@ -87,10 +87,10 @@ export function createJobQueue(pool: pg.Pool) {
       concurrency: 4,
       noHandleSignals: true,
       logger: loggerOver(log),
-      // Only in batches is a job's outcome recorded again after a lost connection, which otherwise ends the process.
+      // Unbatched, failing to record a job's outcome is a rejection that ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    // The runner gives up when the database has been away for some minutes.
+    // In batches it ends only the runner.
     const startLater = () => {
       runner = undefined;
       setTimeout(() => isStopped || start(log).catch(startLater), RESTART_MS).unref();
