@@ -4,6 +4,7 @@ import { useWidth } from '@ui/shared/hooks/useWidth';
 import { themedStyles } from '@ui/shared/theme/theme';
 import { RADIUS } from '@ui/shared/theme/tokens';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 
 import { useCountdown } from '../hooks/useCountdown';
 
@@ -12,27 +13,30 @@ const WIDTH_FOR_LARGE_DIGITS = 290;
 
 type CountdownProps = { startsAt: string };
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+/** All that renders on a tick. */
+function Digits({ startsAt, unit }: CountdownProps & { unit: (typeof UNITS)[number] }) {
+  return String(useCountdown(startsAt, unit)).padStart(2, '0');
+}
 
-/** All that renders each second. */
-function Seconds({ startsAt }: CountdownProps) {
-  return twoDigits(useCountdown(startsAt, ['seconds']).seconds);
+function SpokenTimer({ startsAt, ...view }: CountdownProps & ViewProps) {
+  const { t } = useTranslation('home');
+  // Without the seconds, which a screen reader would never finish reading.
+  const spoken = t('countdown.spoken', {
+    days: t('countdown.days', { count: useCountdown(startsAt, 'days') }),
+    hours: t('countdown.hours', { count: useCountdown(startsAt, 'hours') }),
+    minutes: t('countdown.minutes', { count: useCountdown(startsAt, 'minutes') }),
+  });
+  return <Stack row gap="sm" role="timer" aria-label={spoken} {...view} />;
 }
 
 export function Countdown({ startsAt }: CountdownProps) {
   const { t } = useTranslation('home');
   const styles = useStyles();
-  const parts = useCountdown(startsAt, ['days', 'hours', 'minutes']);
+  const days = useCountdown(startsAt, 'days');
   const { width = Infinity, onLayout } = useWidth();
-  const isCompact = width < WIDTH_FOR_LARGE_DIGITS || parts.days > 99;
-  // Without the seconds, which a screen reader would never finish reading.
-  const spoken = t('countdown.spoken', {
-    days: t('countdown.days', { count: parts.days }),
-    hours: t('countdown.hours', { count: parts.hours }),
-    minutes: t('countdown.minutes', { count: parts.minutes }),
-  });
+  const isCompact = width < WIDTH_FOR_LARGE_DIGITS || days > 99;
   return (
-    <Stack row gap="sm" role="timer" aria-label={spoken} onLayout={onLayout}>
+    <SpokenTimer startsAt={startsAt} onLayout={onLayout}>
       {UNITS.map(unit => (
         <Stack key={unit} row aria-hidden align="baseline" justify="center" style={styles.cell}>
           <Text
@@ -41,14 +45,14 @@ export function Countdown({ startsAt }: CountdownProps) {
             maxFontSizeMultiplier={1}
             style={isCompact && styles.compact}
           >
-            {unit === 'seconds' ? <Seconds startsAt={startsAt} /> : twoDigits(parts[unit])}
+            <Digits startsAt={startsAt} unit={unit} />
           </Text>
           <Text variant="badge" tone="onHeroSoft" maxFontSizeMultiplier={1.2}>
             {t(`countdown.letter.${unit}`)}
           </Text>
         </Stack>
       ))}
-    </Stack>
+    </SpokenTimer>
   );
 }
 

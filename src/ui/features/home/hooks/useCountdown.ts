@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import {
   countdownParts,
   millisecondsToNextTick,
@@ -6,35 +6,31 @@ import {
 } from '@turnout/core/schedule/countdown';
 import { useRuntime } from '@ui/shared/hooks/useRuntime';
 import { watchAppState } from '@ui/shared/hooks/watchAppState';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback, useReducer, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-/** The time left. The caller renders again when one of `units` changes while its screen is in front. */
-export function useCountdown<Unit extends keyof CountdownParts>(
-  startsAt: string,
-  units: Unit[],
-): Pick<CountdownParts, Unit> {
+/** One unit of the time left. The caller renders again when it changes while its screen is in front. */
+export function useCountdown(startsAt: string, unit: keyof CountdownParts): number {
   const { clock } = useRuntime();
   const isAppVisible = useSyncExternalStore(
     watchAppState,
     () => AppState.currentState !== 'background',
   );
-  const isInFront = useIsFocused() && isAppVisible;
+  const [, render] = useReducer((count: number) => count + 1, 0);
+  const shown = countdownParts(clock.now(), startsAt)[unit];
 
-  const watchTicks = useCallback(
-    (onTick: () => void) => {
+  useFocusEffect(
+    useCallback(() => {
       let timer: ReturnType<typeof setTimeout>;
       function tick() {
-        timer = setTimeout(tick, millisecondsToNextTick(clock.now(), startsAt));
-        onTick();
+        const now = clock.now();
+        timer = setTimeout(tick, millisecondsToNextTick(now, startsAt));
+        if (countdownParts(now, startsAt)[unit] !== shown) render();
       }
-      if (isInFront) tick();
+      if (isAppVisible) tick();
       return () => clearTimeout(timer);
-    },
-    [clock, startsAt, isInFront],
+    }, [clock, startsAt, unit, shown, isAppVisible]),
   );
-  const read = () => countdownParts(clock.now(), startsAt);
-  useSyncExternalStore(watchTicks, () => units.map(unit => read()[unit]).join());
 
-  return read();
+  return shown;
 }
