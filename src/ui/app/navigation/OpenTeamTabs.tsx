@@ -23,7 +23,7 @@ export function OpenTeamTabs() {
     <Navigator
       tabBar={renderTabBar}
       screenLayout={renderScene}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      screenOptions={{ headerShown: false }}
     >
       <Screen name="Home" getComponent={() => HomeScreen} />
       <Screen name="Calendar" getComponent={() => CalendarScreen} options={{ lazy: step < 1 }} />
