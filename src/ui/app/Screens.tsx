@@ -5,6 +5,7 @@ import { SessionContext, UserContext } from '@ui/shared/hooks/useSession';
 import { useCallback } from 'react';
 import { Provider } from 'react-redux';
 
+import { useAccountLocale } from './hooks/useAccountLocale';
 import { useFollowInvite, useFollowMatchLink, useFollowSignInLink } from './hooks/useFollowLinks';
 import { useIncomingLink, type IncomingLink } from './hooks/useIncomingLink';
 import { useSyncWhileVisible } from './hooks/useSyncWhileVisible';
@@ -20,6 +21,7 @@ function SignedOutDuties(incoming: IncomingLink) {
 function SignedInDuties(incoming: IncomingLink) {
   const { setLink } = incoming;
   useSyncWhileVisible();
+  useAccountLocale();
   useFollowSignInLink(incoming);
   useFollowMatchLink(incoming);
   useFollowInvite();

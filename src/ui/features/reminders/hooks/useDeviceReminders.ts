@@ -3,7 +3,6 @@ import { useServices } from '@ui/shared/hooks/useRuntime';
 import { useSession } from '@ui/shared/hooks/useSession';
 import { useEffect } from 'react';
 
-import { useAccountLocale } from './useAccountLocale';
 import { useAnnouncements } from './useAnnouncements';
 import { usePermittedPush } from './usePermittedPush';
 import { usePushRegistration } from './usePushRegistration';
@@ -17,7 +16,6 @@ export function useDeviceReminders(openMatch: (matchId: string) => void) {
   usePushRegistration(permitted);
   useScheduledReminders(permitted);
   useAnnouncements();
-  useAccountLocale();
 
   useEffect(
     () =>
