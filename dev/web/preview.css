@@ -16,11 +16,6 @@ body {
   overflow: hidden;
   border-radius: inherit;
 }
-/* As on a phone, a covered screen keeps its layout, and so its scroll position. */
-#app [aria-hidden='true'][style*='display: none'] {
-  display: flex !important;
-  visibility: hidden;
-}
 #phone {
   color: #111827;
   font: 14px/1.4 Inter-Medium;

@@ -113,16 +113,22 @@ export function isRefusalCode(code: string): code is RefusalCode {
 const fieldsInEnglish = sharedTranslator.getFixedT('en', 'fields');
 const MAX_ISSUES_NAMED = 5;
 
+/** A second parse, since wording the issues slows down parsing good input too. */
+function describeFaults(schema: z.ZodType, input: unknown): string {
+  const { error } = schema.safeParse(input, {
+    error: issue => describeIssue(issue, fieldsInEnglish),
+  });
+  const issues = error?.issues.slice(0, MAX_ISSUES_NAMED) ?? [];
+  return issues.map(issue => `${issue.path.join('.') || 'body'}: ${issue.message}`).join('; ');
+}
+
 /** Parses input, or refuses with a message that names each bad field. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  const result = schema.safeParse(input, { error: issue => describeIssue(issue, fieldsInEnglish) });
-  if (result.success) return result.data;
-  const issues = result.error.issues.slice(0, MAX_ISSUES_NAMED);
-  const details = issues
-    .map(issue => `${issue.path.join('.') || 'body'}: ${issue.message}`)
-    .join('; ');
-  return refuse('invalid_input', { details });
+  const result = schema.safeParse(input);
+  return result.success
+    ? result.data
+    : refuse('invalid_input', { details: describeFaults(schema, input) });
 }

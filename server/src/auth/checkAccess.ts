@@ -7,7 +7,8 @@ type Question = { tokenHash: Buffer; teamId?: string };
 /** `revision` is the team's, and null unless the user is one of its members. */
 type Access = { userId: string; signInId: string; revision: number | null; epoch: string };
 
-const CHECK = `
+// One JSON value, which is quicker to take apart than a row for each.
+const CHECK = `SELECT json_agg(checked) AS answers FROM (
   SELECT user_id AS "userId", sign_in_id AS "signInId", (SELECT epoch FROM sync_epoch LIMIT 1), (
     SELECT teams.revision FROM teams JOIN memberships ON memberships.team_id = teams.id
     WHERE teams.id = asked.team_id AND user_id = token.user_id AND active)
@@ -15,7 +16,7 @@ const CHECK = `
   LEFT JOIN LATERAL (
     SELECT * FROM access_tokens WHERE hash = token_hash AND expires_at > $3 LIMIT 1
   ) AS token ON true
-  ORDER BY turn`;
+  ORDER BY turn) AS checked`;
 
 /**
  * Checks token, membership and revision, which is all that an idle poll costs.
@@ -28,8 +29,12 @@ export function createAccessCheck(pool: pg.Pool, clock: () => string) {
       questions.map(each => each.teamId),
       clock(),
     ];
-    const { rows } = await pool.query<Access>({ name: 'checkAccess', text: CHECK, values });
-    return rows.map(row => (row.userId ? row : undefined));
+    const { rows } = await pool.query<{ answers: Access[] }>({
+      name: 'checkAccess',
+      text: CHECK,
+      values,
+    });
+    return rows.flatMap(row => row.answers).map(answer => (answer.userId ? answer : undefined));
   });
 }
 

@@ -21,7 +21,7 @@ export function changeRoutes(api: Api, { db, signals, checkAccess }: Dependencie
       schema: {
         params: teamParams,
         querystring: changesQuery,
-        response: { 200: teamChanges, 204: z.null() },
+        response: { 200: teamChanges, 204: z.undefined() },
       },
       // The statement builds exactly this shape, and checking a first sync again is slow.
       serializerCompiler: () => JSON.stringify,
@@ -38,8 +38,7 @@ export function changeRoutes(api: Api, { db, signals, checkAccess }: Dependencie
         await limitRequests.call(api, request, reply);
 
         const since = resumeFrom(query, { epoch, revision: revision ?? refuse('not_found') });
-        if (since === revision && !(await watch?.changed))
-          return await reply.status(204).send(null);
+        if (since === revision && !(await watch?.changed)) return await reply.status(204).send();
         return await readChanges(teamId, userId, since);
       } finally {
         watch?.end();
