@@ -9,8 +9,8 @@ export type Typeface = {
   /** The size at which it looks as large as Barlow does at 1. */
   scale: number;
   /** In ems: the room that one line takes, the step to the next, and how far capitals sit below its middle. */
-depth: number;
-leading: number;
+  depth: number;
+  leading: number;
   sag: number;
   widthOf(letter: string): number;
 };
@@ -68,10 +68,11 @@ export function typefaceFor(text: string, voice: Voice): Typeface {
   if (GREEK_OR_CYRILLIC.test(text))
     return { ...wide, style: { fontFamily: voice === 'label' ? FONTS.semiBold : FONTS.extraBold } };
   const hasAccents = text.normalize('NFD') !== text;
-return { style: { fontFamily: BARLOW[voice] },
+  return {
+    style: { fontFamily: BARLOW[voice] },
     scale: 1,
     depth: hasAccents ? 1.14 : 1,
-leading: voice === 'label' || hasAccents ? 1.14 : 0.94,
+    leading: voice === 'label' || hasAccents ? 1.14 : 0.94,
     sag: 0.05,
     widthOf: narrowWidth,
   };
