@@ -1,4 +1,4 @@
-import { emptyTeamState, type TeamState } from '@turnout/core/model/teamState';
+import { emptyTeamState, ROW_TABLES, type TeamState } from '@turnout/core/model/teamState';
 import { parseInput } from '@turnout/core/refusal';
 import { changesQuery, resumeFrom } from '@turnout/core/sync/changes';
 import { packAttendance } from '@turnout/core/sync/packedAttendance';
@@ -9,13 +9,14 @@ import type { FakeRoutes, FakeTeam, World } from '../world';
 function difference(before: TeamState, after: TeamState) {
   const changed = <Row>(old: Record<string, Row>, now: Record<string, Row>) =>
     Object.fromEntries(Object.entries(now).filter(([id, row]) => old[id] !== row));
-  const tables = ['memberships', 'matches', 'expenses'] as const;
   return {
     ...Object.fromEntries(
-      tables.map(table => [table, Object.values(changed<object>(before[table], after[table]))]),
+      ROW_TABLES.map(table => [table, Object.values(changed<object>(before[table], after[table]))]),
     ),
     attendance: packAttendance(changed(before.attendance, after.attendance)),
-    deleted: tables.flatMap(table => Object.keys(before[table]).filter(id => !after[table][id])),
+    deleted: ROW_TABLES.flatMap(table =>
+      Object.keys(before[table]).filter(id => !after[table][id]),
+    ),
   };
 }
 

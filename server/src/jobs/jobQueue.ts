@@ -90,7 +90,7 @@ export function createJobQueue(pool: pg.Pool) {
       // Unbatched, failing to record a job's outcome is a rejection that ends the process.
       preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     });
-    // In batches it ends only the runner.
+    // Batched, that failure ends only the runner, which is then started again.
     const startLater = () => {
       runner = undefined;
       setTimeout(() => isStopped || start(log).catch(startLater), RESTART_MS).unref();

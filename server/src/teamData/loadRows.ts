@@ -2,6 +2,7 @@ import type { Team } from '@turnout/core/model/team';
 import {
   applyPatch,
   emptyTeamState,
+  ROW_TABLES,
   type RowTable,
   type TeamPatch,
   type TeamState,
@@ -71,7 +72,7 @@ export function selectionFor(
 /** The selected rows as one JSON value, for `stateOf`. Expects `teams` in scope. */
 export function selectedRows(selection: Selection): RawBuilder<LoadedRows> {
   const parts = [sql`'team', ${forRules.team}`];
-  for (const table of ['memberships', 'matches', 'expenses'] as const) {
+  for (const table of ROW_TABLES) {
     const filter = selection[table];
     if (filter) parts.push(sql`${sql.lit(table)}, ${forRules.list(table, filter)}`);
   }

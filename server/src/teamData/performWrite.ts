@@ -1,5 +1,5 @@
 import { LIMITS } from '@turnout/core/model/limits';
-import type { RowTable } from '@turnout/core/model/teamState';
+import { ROW_TABLES, type RowTable } from '@turnout/core/model/teamState';
 import { refuse } from '@turnout/core/refusal';
 import { applyWrite, ruleOf, type Write } from '@turnout/core/writes/rulebook';
 import { sql } from 'kysely';
@@ -21,7 +21,7 @@ function withFullKey({ by, team, write }: WriteRequest): Author {
 
 /** An id names one row of a team, once: deleting goes by id alone, and nothing deleted comes back. */
 async function checkRoom(db: Database, table: RowTable, teamId: string, id: string) {
-  const holders = ['tombstones', 'memberships', 'matches', 'expenses'].map(
+  const holders = ['tombstones', ...ROW_TABLES].map(
     each => sql`EXISTS (SELECT FROM ${sql.table(each)} WHERE team_id = ${teamId} AND id = ${id})`,
   );
   const { count, isTaken } = await db

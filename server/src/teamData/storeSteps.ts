@@ -1,4 +1,9 @@
-import type { RowTable, TeamPatch, TeamState } from '@turnout/core/model/teamState';
+import {
+  ROW_TABLES,
+  type RowTable,
+  type TeamPatch,
+  type TeamState,
+} from '@turnout/core/model/teamState';
 
 import { columnOf, PARENT_COLUMNS, SHAPES, type ChildTable, type Columns } from './shapes';
 
@@ -13,7 +18,6 @@ export type Revised = {
 /** SQL whose `$rows` is JSON, and the rows that a patch gives it. Each also gets `teamId` and `revision`. */
 type Step = { text: string; rowsOf(revised: Revised): object[] };
 
-const ROW_TABLES = ['memberships', 'matches', 'expenses'] as const;
 const ROW_KEY = { teamId: 'uuid', id: 'uuid' };
 const REVISION = { revision: 'int' };
 

@@ -24,7 +24,8 @@ export type TeamPatch = {
   deleted?: string[];
 };
 
-export type RowTable = 'memberships' | 'matches' | 'expenses';
+export const ROW_TABLES = ['memberships', 'matches', 'expenses'] as const;
+export type RowTable = (typeof ROW_TABLES)[number];
 
 export function emptyTeamState(team: Team): TeamState {
   return { team, memberships: {}, matches: {}, expenses: {}, attendance: {} };
